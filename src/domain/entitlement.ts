@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { instantSchema, toEpochMs } from './instant';
+
+export const entitlementSchema = z.object({
+  isPro: z.boolean(),
+  productId: z.string().nullable(),
+  /** Null for an entitlement that does not expire. */
+  expiresAt: instantSchema.nullable(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const FREE_ENTITLEMENT: Entitlement = { isPro: false, productId: null, expiresAt: null };
+
+export type Tier = 'free' | 'pro';
+
+export interface TierLimits {
+  maxActiveMedications: number;
+  maxQuestionsPerWeek: number;
+  maxHealthHistoryDays: number;
+  maxInsightsRangeDays: number;
+  canViewTriggers: boolean;
+  canExportPdf: boolean;
+  canSync: boolean;
+}
+
+export const TIER_LIMITS: Record<Tier, TierLimits> = {
+  free: {
+    maxActiveMedications: 2,
+    maxQuestionsPerWeek: 3,
+    maxHealthHistoryDays: 30,
+    maxInsightsRangeDays: 90,
+    canViewTriggers: false,
+    canExportPdf: false,
+    canSync: false,
+  },
+  pro: {
+    maxActiveMedications: Infinity,
+    maxQuestionsPerWeek: Infinity,
+    maxHealthHistoryDays: Infinity,
+    maxInsightsRangeDays: Infinity,
+    canViewTriggers: true,
+    canExportPdf: true,
+    canSync: true,
+  },
+};
+
+export function isEntitlementActive({ isPro, expiresAt }: Entitlement, nowMs: number): boolean {
+  return isPro && (expiresAt === null || toEpochMs(expiresAt) > nowMs);
+}
