@@ -1,0 +1,6 @@
+import type { Clock } from './Clock';
+
+export const systemClock: Clock = {
+  getNowMs: () => Date.now(),
+  getUtcOffsetMinutes: (epochMs) => -new Date(epochMs).getTimezoneOffset(),
+};

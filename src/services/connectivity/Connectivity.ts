@@ -1,0 +1,4 @@
+export interface Connectivity {
+  isOnline(): boolean;
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
+}

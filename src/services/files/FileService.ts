@@ -1,0 +1,3 @@
+export interface FileService {
+  deleteExportedFiles(): void;
+}

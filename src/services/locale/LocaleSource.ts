@@ -1,0 +1,5 @@
+import type { LocaleSettings } from '~/i18n/createFormatter';
+
+export interface LocaleSource {
+  getLocaleSettings(): LocaleSettings;
+}
