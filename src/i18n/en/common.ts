@@ -46,6 +46,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   validation: {
+    summary: 'Check the marked fields, then save again.',
     futureTime: 'This time hasn’t happened yet.',
     futureDate: 'This day hasn’t happened yet.',
     tooLong: 'Use %{max} characters or fewer.',

@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '~/hooks/useRuntime';
+import { createThemedStyles } from '~/theme/appTheme';
+import { RADII, SIZES, SPACING } from '~/theme/metrics';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Row } from './Row';
+
+const VISIBLE_MS = 8000;
+
+/** Clears the tab bar and a pinned Save button. */
+const BOTTOM_OFFSET = 76;
+
+export function NoticeSnackbar() {
+  const styles = useStyles();
+  const { notices } = useRuntime();
+  const notice = useStore(notices, (state) => state.notice);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    // Snackbar's own timeout would not restart when one notice replaces another.
+    const timeoutId = setTimeout(() => notices.setState({ notice: null }), VISIBLE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [notice, notices]);
+
+  if (!notice) return null;
+  const { message, action } = notice;
+  const dismissNotice = () => notices.setState({ notice: null });
+  return (
+    <Snackbar
+      visible
+      duration={Infinity}
+      onDismiss={dismissNotice}
+      wrapperStyle={[styles.wrapper, { paddingBottom: bottom + BOTTOM_OFFSET }]}
+      style={styles.snackbar}
+    >
+      <Row>
+        <AppText variant="subhead" weight="medium" color="onPrimaryFill" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            tone="inverse"
+            shape="pill"
+            label={action.label}
+            style={styles.action}
+            onPress={() => {
+              dismissNotice();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </Snackbar>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  wrapper: { alignSelf: 'center', maxWidth: SIZES.singleColumnMaxWidth },
+  snackbar: {
+    marginHorizontal: SPACING.md,
+    borderRadius: RADII.button,
+    backgroundColor: palette.primaryFillVariant,
+  },
+  message: { flex: 1 },
+  action: { marginVertical: -SPACING.xs + 2, marginRight: -SPACING.xs },
+}));
