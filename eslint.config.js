@@ -47,7 +47,7 @@ const noSystemTime = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '**/.expo', '**/lib', 'screenshots']),
+  globalIgnores(['**/dist', '**/.expo', '**/lib', 'screenshots']),
   expoConfig,
   {
     settings: {

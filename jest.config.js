@@ -42,7 +42,12 @@ module.exports = {
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
-    { ...nodeConfig, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.spec.ts'] },
+    {
+      ...nodeConfig,
+      displayName: 'browser',
+      globalSetup: '<rootDir>/scripts/preview/buildPreview.ts',
+      testMatch: ['<rootDir>/tests/browser/**/*.spec.ts'],
+    },
     {
       ...nodeConfig,
       displayName: 'firebase',

@@ -1,0 +1,12 @@
+import type { StackRoute } from './StackRoute';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Ask: undefined;
+      Articles: undefined;
+    }
+  }
+}
+
+export const askRoutes: StackRoute[] = [];

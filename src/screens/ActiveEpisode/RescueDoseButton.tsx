@@ -1,0 +1,3 @@
+export function RescueDoseButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PressureSensitivityCard() {
+  return null;
+}
