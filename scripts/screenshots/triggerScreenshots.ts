@@ -1,0 +1,3 @@
+import type { Screenshot } from './Screenshot';
+
+export const triggerScreenshots: Screenshot[] = [];
