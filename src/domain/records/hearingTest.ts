@@ -6,8 +6,12 @@ import { notesSchema, recordFields } from './commonFields';
 export const FREQUENCIES_HZ = ['250', '500', '1000', '2000', '3000', '4000', '8000'] as const;
 export type FrequencyHz = (typeof FREQUENCIES_HZ)[number];
 
+export const TESTED_EARS = ['left', 'right'] as const;
+export type TestedEar = (typeof TESTED_EARS)[number];
+
 export const MIN_THRESHOLD_DB = -10;
 export const MAX_THRESHOLD_DB = 120;
+export const MAX_WORD_RECOGNITION_PCT = 100;
 
 export const thresholdSchema = z.union([
   z.int().min(MIN_THRESHOLD_DB).max(MAX_THRESHOLD_DB),
@@ -18,10 +22,12 @@ export const thresholdSchema = z.union([
 export const hearingTestSchema = z.object({
   ...recordFields,
   date: calendarDateSchema,
-  ear: z.enum(['left', 'right']),
+  ear: z.enum(TESTED_EARS),
   thresholds: z.partialRecord(z.enum(FREQUENCIES_HZ), thresholdSchema),
-  wordRecognitionPct: z.int().min(0).max(100).nullable(),
+  wordRecognitionPct: z.int().min(0).max(MAX_WORD_RECOGNITION_PCT).nullable(),
   notes: notesSchema,
 });
 
 export type HearingTest = z.infer<typeof hearingTestSchema>;
+export type Threshold = z.infer<typeof thresholdSchema>;
+export type Thresholds = HearingTest['thresholds'];

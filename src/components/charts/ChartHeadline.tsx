@@ -1,0 +1,20 @@
+import { Caption } from '../Caption';
+import { Column } from '../Column';
+import { Metric } from '../Metric';
+
+export interface Headline {
+  /** Null shows a dash. */
+  value: string | null;
+  unit?: string;
+  caption: string;
+}
+
+/** The number above a plot: the period's figure, or the inspected point's. */
+export function ChartHeadline({ value, unit, caption }: Headline) {
+  return (
+    <Column>
+      <Metric value={value} unit={unit} />
+      <Caption>{caption}</Caption>
+    </Column>
+  );
+}

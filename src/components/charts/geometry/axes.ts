@@ -1,0 +1,121 @@
+import { nice } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+
+import {
+  addCalendarDays,
+  countDays,
+  DAYS_PER_WEEK,
+  listDates,
+  toDayIndex,
+  type CalendarDate,
+  type DateRange,
+} from '~/domain/calendarDate';
+import { listPeriods } from '~/domain/periods';
+import type { Formatter } from '~/i18n/createFormatter';
+
+/** The edges of the plotted region, in SVG coordinates. Axis labels lie outside it. */
+export interface PlotArea {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface HorizontalSpan {
+  left: number;
+  right: number;
+  x: number;
+}
+
+export interface ValueTick {
+  value: number;
+  y: number;
+}
+
+export interface AxisLabel {
+  text: string;
+  x: number;
+  anchor: 'start' | 'middle' | 'end';
+}
+
+export type ValueDomain = readonly [min: number, max: number];
+
+const MAX_DAYS_WITH_DATE_LABELS = 124;
+const MAX_DAYS_WITH_MONTH_LABELS = 731;
+const MIN_LABEL_WIDTH = 44;
+const VALUE_INTERVAL_COUNT = 3;
+
+/** Gives each day of `range` an equal width. */
+export function createDateScale(range: DateRange, area: PlotArea) {
+  const scale = scaleLinear(
+    [toDayIndex(range.from), toDayIndex(range.to) + 1],
+    [area.left, area.right],
+  );
+  return {
+    /** Returns the centre of the day. */
+    getX: (date: CalendarDate) => scale(toDayIndex(date) + 0.5),
+    getSpan(period: DateRange): HorizontalSpan {
+      const left = scale(toDayIndex(period.from));
+      const right = scale(toDayIndex(period.to) + 1);
+      return { left, right, x: (left + right) / 2 };
+    },
+  };
+}
+
+/** Extends `domain` to round values. */
+export function roundDomain([min, max]: ValueDomain): ValueDomain {
+  return nice(min, max, VALUE_INTERVAL_COUNT);
+}
+
+/** Returns three to five ticks. They include both ends of a domain from `roundDomain`. */
+export function createValueScale(domain: ValueDomain, area: PlotArea) {
+  const getY = scaleLinear(domain, [area.bottom, area.top]);
+  const ticks = getY
+    .ticks(VALUE_INTERVAL_COUNT)
+    .map((value): ValueTick => ({ value, y: getY(value) }));
+  return { getY, ticks };
+}
+
+/** Keeps every nth of the evenly spaced `labels`, ending with the last, so that none overlap. */
+export function thinLabels(labels: readonly AxisLabel[], area: PlotArea): AxisLabel[] {
+  const step = Math.ceil((labels.length * MIN_LABEL_WIDTH) / (area.right - area.left));
+  return labels.filter((_, index) => (labels.length - 1 - index) % step === 0);
+}
+
+/** Labels weekdays, dates, months or years, whichever suits the length of `range`. */
+export function buildDateLabels(
+  range: DateRange,
+  area: PlotArea,
+  { formatDate }: Formatter,
+): AxisLabel[] {
+  const { getX, getSpan } = createDateScale(range, area);
+  const dayCount = countDays(range);
+  if (dayCount <= DAYS_PER_WEEK) {
+    return listDates(range).map((date) => ({
+      text: formatDate(date, 'weekdayShort'),
+      x: getX(date),
+      anchor: 'middle',
+    }));
+  }
+  if (dayCount <= MAX_DAYS_WITH_DATE_LABELS) {
+    const middleDate = addCalendarDays(range.from, Math.floor(dayCount / 2));
+    return [
+      { text: formatDate(range.from), x: area.left, anchor: 'start' },
+      { text: formatDate(middleDate), x: getX(middleDate), anchor: 'middle' },
+      { text: formatDate(range.to), x: area.right, anchor: 'end' },
+    ];
+  }
+  const unit = dayCount <= MAX_DAYS_WITH_MONTH_LABELS ? 'month' : 'year';
+  const labels = listPeriods(range, unit).map((period): AxisLabel => ({
+    text: unit === 'month' ? formatDate(period.from, 'monthShort') : period.from.slice(0, 4),
+    x: getSpan(period).x,
+    anchor: 'middle',
+  }));
+  // The first period can be too short to hold its label inside the plot.
+  return thinLabels(labels, area).filter(({ x }) => x - area.left >= MIN_LABEL_WIDTH / 3);
+}

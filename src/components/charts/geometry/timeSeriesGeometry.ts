@@ -1,0 +1,103 @@
+import { extent } from 'd3-array';
+import { area as createArea, curveMonotoneX } from 'd3-shape';
+
+import { countDays, type DateRange } from '~/domain/calendarDate';
+import { computeMeanValue, groupByPeriod, listPeriods, type DailyValue } from '~/domain/periods';
+
+import {
+  createDateScale,
+  createValueScale,
+  type HorizontalSpan,
+  type PlotArea,
+  type Point,
+  type ValueDomain,
+} from './axes';
+import { buildBarPath } from './barGeometry';
+
+export interface PeriodMean {
+  period: DateRange;
+  /** Null when the period has no value. */
+  value: number | null;
+}
+
+export type TimeSeriesPoint = PeriodMean & HorizontalSpan & { y: number | null };
+
+export type TimeSeriesGeometry = ReturnType<typeof buildTimeSeriesGeometry>;
+
+const MAX_DAILY_DAY_COUNT = 124;
+const MAX_WEEKLY_DAY_COUNT = 731;
+
+/** Returns the unit that keeps a series of up to ten years at 124 points or fewer. */
+export function getSeriesUnit(range: DateRange) {
+  const dayCount = countDays(range);
+  if (dayCount <= MAX_DAILY_DAY_COUNT) return 'day';
+  return dayCount <= MAX_WEEKLY_DAY_COUNT ? 'week' : 'month';
+}
+
+/** Returns one mean for each day, week or month of `range`, as `getSeriesUnit` selects. */
+export function buildSeries(values: readonly DailyValue[], range: DateRange): PeriodMean[] {
+  return groupByPeriod(values, listPeriods(range, getSeriesUnit(range)), ({ date }) => date).map(
+    ({ period, items }) => ({ period, value: computeMeanValue(items) }),
+  );
+}
+
+/**
+ * Returns a domain that contains `values` and spans at least `minSpan`, so that a flat series
+ * looks flat. It is negative only where a value is.
+ */
+export function fitDomain(values: readonly (number | null)[], minSpan: number): ValueDomain {
+  const [min = 0, max = 0] = extent(values, (value) => value);
+  const padding = Math.max(0, minSpan - (max - min)) / 2;
+  const lowerBound = Math.max(min - padding, Math.min(0, min));
+  return [lowerBound, Math.max(max, lowerBound + minSpan)];
+}
+
+/** Returns a line and the area from it down to `baselineY`. Both break where `y` is null. */
+export function buildLinePaths(
+  points: readonly { x: number; y: number | null }[],
+  baselineY: number,
+) {
+  const area = createArea<(typeof points)[number]>()
+    .defined(({ y }) => y !== null)
+    .x(({ x }) => x)
+    .y0(baselineY)
+    .y1(({ y }) => y ?? baselineY)
+    .curve(curveMonotoneX);
+  return { linePath: area.lineY1()(points) ?? '', areaPath: area(points) ?? '' };
+}
+
+/** Returns the points that need a dot: the last, and those that no line segment reaches. */
+function listDots(points: readonly TimeSeriesPoint[]): Point[] {
+  const hasValue = (index: number) => typeof points[index]?.y === 'number';
+  const lastIndex = points.findLastIndex(({ y }) => y !== null);
+  return points.flatMap(({ x, y }, index) => {
+    const isIsolated = !hasValue(index - 1) && !hasValue(index + 1);
+    return y !== null && (isIsolated || index === lastIndex) ? { x, y } : [];
+  });
+}
+
+/** Lays out `series`, from `buildSeries`, as a line and as bars. */
+export function buildTimeSeriesGeometry(
+  series: readonly PeriodMean[],
+  { range, domain, area }: { range: DateRange; domain: ValueDomain; area: PlotArea },
+) {
+  const { getSpan } = createDateScale(range, area);
+  const { getY, ticks } = createValueScale(domain, area);
+  const points = series.map(({ period, value }): TimeSeriesPoint => ({
+    period,
+    value,
+    ...getSpan(period),
+    y: value === null ? null : getY(value),
+  }));
+  // A recorded 0 keeps a visible stub, which tells it from a missing value.
+  const barPaths = points.flatMap((point) =>
+    point.y === null ? [] : buildBarPath(point, Math.min(point.y, area.bottom - 2), area.bottom),
+  );
+  return {
+    points,
+    ticks,
+    dots: listDots(points),
+    barsPath: barPaths.join(''),
+    ...buildLinePaths(points, area.bottom),
+  };
+}
