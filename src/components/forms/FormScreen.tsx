@@ -13,6 +13,7 @@ import { FieldError } from './FieldError';
 interface Props<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   title: string;
+  subtitle?: string;
   saveLabel: string;
   /** Writes the validated values and throws on failure. Returning false keeps the form open. */
   onSave: (values: Output) => void | false;

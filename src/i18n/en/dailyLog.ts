@@ -1,1 +1,32 @@
-export const dailyLog = {};
+export const dailyLog = {
+  title: 'Daily log',
+  date: 'Log date',
+  save: 'Save daily log',
+  delete: 'Delete daily log',
+  deleted: 'Daily log deleted',
+  notEntered: 'Not entered',
+  amountLabel: '%{factor} (%{unit})',
+  sodium: {
+    level: 'Sodium level',
+    under: 'Under %{amount}',
+    between: '%{min}–%{max}',
+    over: 'Over %{amount}',
+    amount: 'Or enter an amount',
+    unit: 'Sodium unit',
+    target: 'Your target: %{amount}',
+    shortUnits: { sodiumGrams: 'g', sodiumMilligrams: 'mg', saltGrams: 'g' },
+  },
+  stress: { hint: '1 calm · 5 very stressed', level: 'Stress %{level}' },
+  sleepTitle: 'Sleep last night',
+  none: 'None today',
+  noneLabel: '%{factor}: none today',
+  presetLabel: 'Add %{name}, %{amount}',
+  presets: {
+    coffee: 'Coffee',
+    tea: 'Tea',
+    cola: 'Cola',
+    glass: 'Glass',
+    bottle: 'Bottle',
+  },
+  preset: '+ %{name} %{amount}',
+};

@@ -1,1 +1,33 @@
-export const history = {};
+export const history = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  goToDate: 'Go to date',
+  noEpisodes: 'No episodes',
+  monthSummary: '%{episodes} on %{days}',
+  legend: { none: 'None', one: '1 episode', two: '2', threeOrMore: '3 or more' },
+  addEntry: 'Add entry',
+  addMenu: {
+    startNow: 'Start episode now',
+    title: 'Add to %{date}',
+    pastEpisode: 'Past episode',
+    hearingTest: 'Hearing test',
+    treatment: 'Treatment',
+  },
+  episode: {
+    title: 'Episode',
+    severity: 'severity %{severity}',
+    ongoing: 'ongoing',
+    unrated: 'not rated',
+    dateAndTime: '%{date}, %{time}',
+  },
+  earCheckRatings: 'Ringing %{ringing}, fullness %{fullness}, muffled %{muffled}',
+  logParts: {
+    sodiumLevel: '%{level} sodium',
+    stress: 'stress %{level}',
+    sleepHours: 'sleep %{amount}',
+    caffeineMg: 'caffeine %{amount}',
+    waterL: 'water %{amount}',
+    alcoholDrinks: '%{amount}',
+    noAlcohol: 'no alcohol',
+  },
+};
