@@ -1,0 +1,109 @@
+import { Controller } from 'react-hook-form';
+
+import { Card } from '~/components/Card';
+import { CardHeader } from '~/components/CardHeader';
+import { FormScreen } from '~/components/forms/FormScreen';
+import { NotesCard } from '~/components/forms/NotesCard';
+import { RatingCard } from '~/components/forms/RatingCard';
+import { SegmentedControl } from '~/components/SegmentedControl';
+import { TwoColumns } from '~/components/TwoColumns';
+import { EARS, MAX_NOTES_LENGTH } from '~/domain/records/commonFields';
+import { MAX_SEVERITY, MIN_SEVERITY } from '~/domain/records/episode';
+import { getSeverityBand } from '~/features/episodes/episodeForm';
+import { useEpisodeForm, type EpisodeFormSource } from '~/features/episodes/useEpisodeForm';
+import { useFormatter } from '~/hooks/useFormatter';
+import { getText } from '~/i18n/getText';
+
+import { SymptomsCard } from './SymptomsCard';
+import { TimesCard } from './TimesCard';
+
+interface Props extends EpisodeFormSource {
+  title: string;
+  cancelLabel?: string;
+}
+
+export function EpisodeForm({ title, cancelLabel, ...source }: Props) {
+  const { form, saveValues, deleteEpisode } = useEpisodeForm(source);
+  const { control } = form;
+  const notesError = getText('common.validation.tooLong', {
+    max: useFormatter().formatInteger(MAX_NOTES_LENGTH),
+  });
+  return (
+    <FormScreen
+      isWide
+      form={form}
+      title={title}
+      cancelLabel={cancelLabel}
+      saveLabel={getText('episodes.form.save')}
+      onSave={saveValues}
+      deletion={
+        deleteEpisode && { label: getText('episodes.form.delete'), onDelete: deleteEpisode }
+      }
+    >
+      <TwoColumns
+        first={
+          <>
+            <TimesCard form={form} />
+            <Controller
+              control={control}
+              name="severity"
+              render={({ field: { value, onChange } }) => (
+                <RatingCard
+                  title={getText('episodes.form.severityTitle')}
+                  caption={getText(`episodes.form.severityBands.${getSeverityBand(value)}`)}
+                  label={getText('episodes.form.severity')}
+                  color="episode"
+                  min={MIN_SEVERITY}
+                  max={MAX_SEVERITY}
+                  minLabel={getText('episodes.form.severityMin')}
+                  maxLabel={getText('episodes.form.severityMax')}
+                  value={value}
+                  onChange={onChange}
+                />
+              )}
+            />
+          </>
+        }
+        second={
+          <>
+            <Controller
+              control={control}
+              name="symptoms"
+              render={({ field }) => <SymptomsCard value={field.value} onChange={field.onChange} />}
+            />
+            <Card>
+              <CardHeader title={getText('episodes.form.ear')} color="onSurface" />
+              <Controller
+                control={control}
+                name="ear"
+                render={({ field }) => (
+                  <SegmentedControl
+                    accessibilityLabel={getText('episodes.form.ear')}
+                    segments={EARS.map((ear) => ({
+                      value: ear,
+                      label: getText(`records.ears.${ear}`),
+                    }))}
+                    value={field.value}
+                    onChange={field.onChange}
+                  />
+                )}
+              />
+            </Card>
+            <Controller
+              control={control}
+              name="notes"
+              render={({ field, fieldState }) => (
+                <NotesCard
+                  value={field.value}
+                  onChange={field.onChange}
+                  placeholder={getText('episodes.form.notesPlaceholder')}
+                  error={fieldState.error && notesError}
+                />
+              )}
+            />
+          </>
+        }
+      />
+    </FormScreen>
+  );
+}

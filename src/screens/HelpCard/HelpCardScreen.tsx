@@ -1,0 +1,11 @@
+import { ThemeScope } from '~/components/ThemeScope';
+
+import { HelpCard } from './HelpCard';
+
+export function HelpCardScreen() {
+  return (
+    <ThemeScope paletteName="attack">
+      <HelpCard />
+    </ThemeScope>
+  );
+}
