@@ -40,6 +40,11 @@ export function MoreScreen() {
           <>
             <ListGroup>
               <ListRow
+                icon="hand-left"
+                title={getText('more.helpCard')}
+                onPress={() => navigate('HelpCard')}
+              />
+              <ListRow
                 icon="book"
                 title={getText('more.articles')}
                 onPress={() => navigate('Articles')}

@@ -1,0 +1,6 @@
+export interface StepProps {
+  stepNumber: number;
+  stepCount: number;
+  onBack: () => void;
+  onNext: () => void;
+}
