@@ -1,12 +1,13 @@
+import { articleRoutes } from './articleRoutes';
 import type { StackRoute } from './StackRoute';
+import { weatherRoutes } from './weatherRoutes';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Health: undefined;
-      Weather: undefined;
     }
   }
 }
 
-export const healthRoutes: StackRoute[] = [];
+export const healthRoutes: StackRoute[] = [...articleRoutes, ...weatherRoutes];
