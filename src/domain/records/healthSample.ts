@@ -16,11 +16,14 @@ export const HEALTH_TYPES = [
 ] as const;
 export type HealthType = (typeof HEALTH_TYPES)[number];
 
+export const HEALTH_STORES = ['healthKit', 'healthConnect'] as const;
+export type HealthStore = (typeof HEALTH_STORES)[number];
+
 /** One day's value of one type from one health store. The id is `<date>_<type>_<store>`. */
 export const healthSampleSchema = z.object({
   ...datedRecordFields,
   type: z.enum(HEALTH_TYPES),
-  store: z.enum(['healthKit', 'healthConnect']),
+  store: z.enum(HEALTH_STORES),
   value: z.number().nonnegative(),
   unit: z.string().max(16),
   start: instantSchema,
