@@ -1,7 +1,7 @@
 import { noop, once } from 'es-toolkit/function';
 
 import { getTrailingRange, isDateInRange, listDates } from '~/domain/calendarDate';
-import type { DailyValue } from '~/domain/health/healthValues';
+import type { DailyValue } from '~/domain/periods';
 import { HEALTH_TYPES, type HealthType } from '~/domain/records/healthSample';
 import { getCurrentDate } from '~/services/clock/Clock';
 import type { HealthSource } from '~/services/health/HealthSource';

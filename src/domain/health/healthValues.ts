@@ -13,12 +13,6 @@ import { MAX_AMOUNTS } from '../records/dailyLog';
 import type { HealthStore, HealthType } from '../records/healthSample';
 import { createDatedId } from '../records/recordTypes';
 
-/** The total or the mean of one type on one date, in the unit of `HEALTH_MEASURES`. */
-export interface DailyValue {
-  date: CalendarDate;
-  value: number;
-}
-
 /** Epoch milliseconds. `endMs` is exclusive. */
 export interface TimeInterval {
   startMs: number;

@@ -9,7 +9,8 @@ import {
   type DateRange,
 } from '../calendarDate';
 import type { TimeZone } from '../instant';
-import { getLocalDate, getRangeInterval, type DailyValue, type TimeInterval } from './healthValues';
+import type { DailyValue } from '../periods';
+import { getLocalDate, getRangeInterval, type TimeInterval } from './healthValues';
 
 /** A longer time awake starts another session. */
 const MAX_SESSION_GAP_MS = 2 * MS_PER_HOUR;

@@ -108,11 +108,3 @@ export async function importHealthData(runtime: Runtime): Promise<void> {
   const [, status] = await attemptAsync(() => runImport(runtime, isCurrent));
   if (isCurrent()) importState.setState({ status: status ?? 'saveFailed' });
 }
-
-/** Shows the system's permission sheet, where the system still offers it, and then imports. */
-export async function requestAccessAndImport(runtime: Runtime): Promise<void> {
-  getImportState(runtime).setState({ status: 'importing' });
-  // The import reports why a request failed: the store is unavailable or nothing is readable.
-  await attemptAsync(() => runtime.services.healthSource.requestPermission());
-  void importHealthData(runtime);
-}

@@ -5,8 +5,8 @@ import {
   HEALTH_MEASURES,
   isPlausibleValue,
   roundHealthValue,
-  type DailyValue,
 } from '~/domain/health/healthValues';
+import type { DailyValue } from '~/domain/periods';
 import type { HealthSample, HealthType } from '~/domain/records/healthSample';
 import type { Runtime } from '~/state/runtime';
 

@@ -1,3 +1,5 @@
+import { HealthScreen } from '~/screens/Health/HealthScreen';
+
 import { articleRoutes } from './articleRoutes';
 import type { StackRoute } from './StackRoute';
 import { weatherRoutes } from './weatherRoutes';
@@ -10,4 +12,8 @@ declare global {
   }
 }
 
-export const healthRoutes: StackRoute[] = [...articleRoutes, ...weatherRoutes];
+export const healthRoutes: StackRoute[] = [
+  { name: 'Health', component: HealthScreen },
+  ...articleRoutes,
+  ...weatherRoutes,
+];

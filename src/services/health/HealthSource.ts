@@ -1,5 +1,5 @@
 import type { DateRange } from '~/domain/calendarDate';
-import type { DailyValue } from '~/domain/health/healthValues';
+import type { DailyValue } from '~/domain/periods';
 import type { HealthStore, HealthType } from '~/domain/records/healthSample';
 
 /** Read-only access to the phone's health store. */
@@ -13,7 +13,7 @@ export interface HealthSource {
    * is every type once the sheet was answered, and a denied type reads as empty.
    */
   listReadableTypes(): Promise<readonly HealthType[]>;
-  /** Returns at most one value for each date. The values are not validated. */
+  /** Returns each date's total or mean, in the unit of `HEALTH_MEASURES` and not yet validated. */
   readDailyValues(type: HealthType, range: DateRange): Promise<DailyValue[]>;
   /** Opens the app in which the user changes the permissions. */
   openSettings(): Promise<void>;

@@ -13,14 +13,10 @@ import {
 import { Linking } from 'react-native';
 
 import type { DateRange } from '~/domain/calendarDate';
-import {
-  getLocalDate,
-  getRangeInterval,
-  type DailyValue,
-  type TimeInterval,
-} from '~/domain/health/healthValues';
+import { getLocalDate, getRangeInterval, type TimeInterval } from '~/domain/health/healthValues';
 import { computeDailySleepHours, getSleepQueryInterval } from '~/domain/health/sleep';
 import type { TimeZone } from '~/domain/instant';
+import type { DailyValue } from '~/domain/periods';
 import { HEALTH_TYPES, type HealthType } from '~/domain/records/healthSample';
 
 import type { HealthSource } from './HealthSource';

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import { listEpisodeDates } from '~/domain/episodeStatistics';
+import { useCurrentDate } from '~/hooks/useClockValue';
+import { useDiarySelector, useRecords } from '~/hooks/useDiary';
+import { useServices } from '~/hooks/useRuntime';
+
+import { buildHealthSeries } from './buildHealthSeries';
+import { getHealthRange, type HealthRangeName } from './healthRanges';
+
+export function useHealthCharts(rangeName: HealthRangeName) {
+  const { store } = useServices().healthSource;
+  const currentDate = useCurrentDate();
+  const from = useDiarySelector((diary) => getHealthRange(diary, rangeName, currentDate).from);
+  const range = useMemo(() => ({ from, to: currentDate }), [from, currentDate]);
+  const samples = useRecords('healthSamples', range);
+  const episodes = useRecords('episodes');
+  return useMemo(
+    () => ({
+      range,
+      seriesList: buildHealthSeries(samples, store),
+      episodeDates: listEpisodeDates(episodes, range, currentDate),
+    }),
+    [range, samples, store, episodes, currentDate],
+  );
+}

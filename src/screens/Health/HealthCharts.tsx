@@ -1,0 +1,38 @@
+import { EmptyRow } from '~/components/EmptyRow';
+import { TwoColumns } from '~/components/TwoColumns';
+import { HEALTH_TYPES } from '~/domain/records/healthSample';
+import type { HealthRangeName } from '~/features/health/healthRanges';
+import { useHealthCharts } from '~/features/health/useHealthCharts';
+import { getText, joinParts } from '~/i18n/getText';
+
+import { HealthChartCard } from './HealthChartCard';
+
+/** A chart for each type with values, and one row that names the types without. */
+export function HealthCharts({ rangeName }: { rangeName: HealthRangeName }) {
+  const { seriesList, ...chartProps } = useHealthCharts(rangeName);
+  const emptyRowProps = { icon: 'heart-outline', title: getText('health.missingTitle') } as const;
+  if (seriesList.length === 0) {
+    return <EmptyRow {...emptyRowProps} message={getText('health.missingAll')} />;
+  }
+
+  const cards = seriesList.map((series) => (
+    <HealthChartCard key={series.type} series={series} {...chartProps} />
+  ));
+  const splitIndex = Math.ceil(cards.length / 2);
+  const missingLabels = HEALTH_TYPES.filter(
+    (type) => !seriesList.some((series) => series.type === type),
+  ).map((type) => getText(`health.types.${type}`));
+  return (
+    <TwoColumns
+      first={cards.slice(0, splitIndex)}
+      second={
+        <>
+          {cards.slice(splitIndex)}
+          {missingLabels.length > 0 && (
+            <EmptyRow {...emptyRowProps} message={joinParts(...missingLabels)} />
+          )}
+        </>
+      }
+    />
+  );
+}
