@@ -1,3 +1,5 @@
+import type { TextVariant } from '~/theme/typography';
+
 import { Caption } from '../Caption';
 import { Column } from '../Column';
 import { Metric } from '../Metric';
@@ -10,10 +12,15 @@ export interface Headline {
 }
 
 /** The number above a plot: the period's figure, or the inspected point's. */
-export function ChartHeadline({ value, unit, caption }: Headline) {
+export function ChartHeadline({
+  value,
+  unit,
+  caption,
+  variant,
+}: Headline & { variant?: TextVariant }) {
   return (
     <Column>
-      <Metric value={value} unit={unit} />
+      <Metric value={value} unit={unit} variant={variant} />
       <Caption>{caption}</Caption>
     </Column>
   );

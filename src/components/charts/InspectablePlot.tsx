@@ -1,86 +1,19 @@
-import { minIndex } from 'd3-array';
-import { clamp } from 'es-toolkit/math';
-import type { ReactNode } from 'react';
-import { View, type AccessibilityActionEvent, type LayoutChangeEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { useServices } from '~/hooks/useRuntime';
+import { InspectionSurface, type InspectionSurfaceProps } from './InspectionSurface';
 
-import type { Inspection } from './useInspection';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-/** A drag that first moves this far horizontally inspects. A vertical one scrolls the screen. */
-const DRAG_THRESHOLD = 8;
-
-interface Props {
-  /** One sentence that screen readers speak for the whole chart. */
-  summary: string;
-  /** What screen readers speak for the inspected point. */
-  inspectedText: string | undefined;
-  /** The inspectable points, in reading order. `y` tells apart points that share an `x`. */
-  targets: readonly { x: number; y?: number }[];
-  inspection: Inspection;
+interface Props extends InspectionSurfaceProps {
   width: number;
   height: number;
-  onLayout: (event: LayoutChangeEvent) => void;
-  /** SVG elements. */
-  children: ReactNode;
 }
 
-/** An SVG canvas on which a tap, a drag or a screen reader selects a point. A second tap clears. */
-export function InspectablePlot(props: Props) {
-  const { summary, inspectedText, targets, inspection, width, height, onLayout, children } = props;
-  const { haptics } = useServices();
-
-  function findNearestIndex(touch: { x: number; y: number }): number {
-    return minIndex(targets, ({ x, y = touch.y }) => Math.hypot(x - touch.x, y - touch.y));
-  }
-
-  function selectIndex(index: number | null) {
-    if (index === inspection.index || targets.length === 0) return;
-    haptics.playSelection();
-    inspection.setIndex(index);
-  }
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    const lastIndex = targets.length - 1;
-    const index =
-      nativeEvent.actionName === 'increment'
-        ? (inspection.index ?? -1) + 1
-        : (inspection.index ?? targets.length) - 1;
-    selectIndex(clamp(index, 0, lastIndex));
-  }
-
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate((touch) => selectIndex(findNearestIndex(touch)));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD)
-    .onStart((touch) => {
-      const index = findNearestIndex(touch);
-      selectIndex(index === inspection.index ? null : index);
-    });
-
+/** An inspectable SVG canvas. Its children are SVG elements. */
+export function InspectablePlot({ width, height, children, ...surfaceProps }: Props) {
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={summary}
-        aria-valuetext={inspectedText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        onLayout={onLayout}
-      >
-        <Svg width={width} height={height} aria-hidden>
-          {children}
-        </Svg>
-      </View>
-    </GestureDetector>
+    <InspectionSurface {...surfaceProps}>
+      <Svg width={width} height={height} aria-hidden>
+        {children}
+      </Svg>
+    </InspectionSurface>
   );
 }

@@ -27,8 +27,8 @@ import {
 import { InspectablePlot } from './InspectablePlot';
 import { InspectionCursor } from './InspectionCursor';
 import { LabelRow } from './LabelRow';
-import { MarkerRow } from './MarkerRow';
-import { buildEpisodeMarkers } from './markers';
+import { MarkerRows } from './MarkerRows';
+import { buildEpisodeMarkers, omitEmptyMarkers } from './markers';
 import { SeriesLine } from './SeriesLine';
 import { getInspectedItem, useInspection } from './useInspection';
 import { ValueAxis } from './ValueAxis';
@@ -79,17 +79,18 @@ export function TimeSeriesChart(props: Props) {
   const axisWidth = DIGIT_WIDTH * (formatValue(domain[1]).length + 1);
   const area = createPlotArea(width, PLOT_HEIGHT, axisWidth);
   const geometry = buildTimeSeriesGeometry(series, { range, domain, area });
-  const markers = buildEpisodeMarkers(episodeDates, range);
-  const hasMarkers = episodeDates.length > 0;
-  const labelsTop = area.bottom + (hasMarkers ? MARKER_ROW_HEIGHT : 0);
+  const markerSets = omitEmptyMarkers([buildEpisodeMarkers(episodeDates, range)]);
+  const labelsTop = area.bottom + markerSets.length * MARKER_ROW_HEIGHT;
   const inspectedPoint = getInspectedItem(geometry.points, inspection);
 
   function buildHeadline({ period, value }: PeriodMean, episodeText?: string | null): Headline {
-    const isMean = value !== null && period.from !== period.to;
+    const caption = joinParts(formatter.formatDateRange(period, currentDate), episodeText);
+    if (value === null) return { value, unit: getText('charts.noEntry'), caption };
+    const isMean = period.from !== period.to;
     return {
-      value: value === null ? null : formatValue(value),
+      value: formatValue(value),
       unit: isMean ? getText('charts.averageUnit', { unit }) : unit,
-      caption: joinParts(formatter.formatDateRange(period, currentDate), episodeText),
+      caption,
     };
   }
 
@@ -128,10 +129,10 @@ export function TimeSeriesChart(props: Props) {
         {mark === 'line' && <SeriesLine geometry={geometry} color={color} />}
         {mark === 'bars' && <Path d={geometry.barsPath} fill={palette[color]} />}
         <InspectionCursor point={inspectedPoint} area={area} color={color} />
-        <MarkerRow markers={markers} range={range} area={area} top={area.bottom} />
+        <MarkerRows markerSets={markerSets} range={range} area={area} />
         <LabelRow labels={buildDateLabels(range, area, formatter)} top={labelsTop} />
       </InspectablePlot>
-      {hasMarkers && <ChartLegend items={[markers]} />}
+      <ChartLegend items={markerSets} />
     </Column>
   );
 }

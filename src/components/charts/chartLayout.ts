@@ -3,7 +3,10 @@ import type { PlotArea } from './geometry/axes';
 /** Leaves room for the upper half of the top tick's label. */
 const TOP_INSET = 10;
 
-export const VALUE_AXIS_WIDTH = 28;
+/** Leaves room for the left half of a symbol on the first day. */
+const LEFT_INSET = 4;
+
+const VALUE_AXIS_WIDTH = 28;
 export const MARKER_ROW_HEIGHT = 18;
 export const LABEL_ROW_HEIGHT = 24;
 
@@ -16,5 +19,10 @@ export function createPlotArea(
   plotHeight: number,
   axisWidth = VALUE_AXIS_WIDTH,
 ): PlotArea {
-  return { left: 0, top: TOP_INSET, right: chartWidth - axisWidth, bottom: TOP_INSET + plotHeight };
+  return {
+    left: LEFT_INSET,
+    top: TOP_INSET,
+    right: chartWidth - axisWidth,
+    bottom: TOP_INSET + plotHeight,
+  };
 }

@@ -1,6 +1,6 @@
 export const charts = {
   averageUnit: '%{unit} average',
-  noEntry: 'No entry',
+  noEntry: 'no entry',
   episodeDay: 'Episode day',
   episodeDayCount: { one: '%{count} episode day', other: '%{count} episode days' },
   summary: '%{label}, %{period}: average %{mean} %{unit}, from %{min} to %{max}.',

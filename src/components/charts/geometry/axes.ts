@@ -81,41 +81,49 @@ export function createValueScale(domain: ValueDomain, area: PlotArea) {
   return { getY, ticks };
 }
 
-/** Keeps every nth of the evenly spaced `labels`, ending with the last, so that none overlap. */
-export function thinLabels(labels: readonly AxisLabel[], area: PlotArea): AxisLabel[] {
-  const step = Math.ceil((labels.length * MIN_LABEL_WIDTH) / (area.right - area.left));
-  return labels.filter((_, index) => (labels.length - 1 - index) % step === 0);
+/** Labels the months or years of `range`. It skips some, evenly, when all would not fit. */
+export function buildPeriodLabels(
+  range: DateRange,
+  area: PlotArea,
+  { formatDate }: Formatter,
+): AxisLabel[] {
+  const { getSpan } = createDateScale(range, area);
+  const unit = countDays(range) <= MAX_DAYS_WITH_MONTH_LABELS ? 'month' : 'year';
+  const periods = listPeriods(range, unit);
+  const step = Math.ceil((periods.length * MIN_LABEL_WIDTH) / (area.right - area.left));
+  return (
+    periods
+      .filter((_, index) => (periods.length - 1 - index) % step === 0)
+      .map((period): AxisLabel => ({
+        text: unit === 'month' ? formatDate(period.from, 'monthShort') : period.from.slice(0, 4),
+        x: getSpan(period).x,
+        anchor: 'middle',
+      }))
+      // The first period can be too short to hold its label inside the plot.
+      .filter(({ x }) => x - area.left >= MIN_LABEL_WIDTH / 4)
+  );
 }
 
 /** Labels weekdays, dates, months or years, whichever suits the length of `range`. */
 export function buildDateLabels(
   range: DateRange,
   area: PlotArea,
-  { formatDate }: Formatter,
+  formatter: Formatter,
 ): AxisLabel[] {
-  const { getX, getSpan } = createDateScale(range, area);
   const dayCount = countDays(range);
+  if (dayCount > MAX_DAYS_WITH_DATE_LABELS) return buildPeriodLabels(range, area, formatter);
+  const { getX } = createDateScale(range, area);
   if (dayCount <= DAYS_PER_WEEK) {
     return listDates(range).map((date) => ({
-      text: formatDate(date, 'weekdayShort'),
+      text: formatter.formatDate(date, 'weekdayShort'),
       x: getX(date),
       anchor: 'middle',
     }));
   }
-  if (dayCount <= MAX_DAYS_WITH_DATE_LABELS) {
-    const middleDate = addCalendarDays(range.from, Math.floor(dayCount / 2));
-    return [
-      { text: formatDate(range.from), x: area.left, anchor: 'start' },
-      { text: formatDate(middleDate), x: getX(middleDate), anchor: 'middle' },
-      { text: formatDate(range.to), x: area.right, anchor: 'end' },
-    ];
-  }
-  const unit = dayCount <= MAX_DAYS_WITH_MONTH_LABELS ? 'month' : 'year';
-  const labels = listPeriods(range, unit).map((period): AxisLabel => ({
-    text: unit === 'month' ? formatDate(period.from, 'monthShort') : period.from.slice(0, 4),
-    x: getSpan(period).x,
-    anchor: 'middle',
-  }));
-  // The first period can be too short to hold its label inside the plot.
-  return thinLabels(labels, area).filter(({ x }) => x - area.left >= MIN_LABEL_WIDTH / 3);
+  const middleDate = addCalendarDays(range.from, Math.floor(dayCount / 2));
+  return [
+    { text: formatter.formatDate(range.from), x: area.left, anchor: 'start' },
+    { text: formatter.formatDate(middleDate), x: getX(middleDate), anchor: 'middle' },
+    { text: formatter.formatDate(range.to), x: area.right, anchor: 'end' },
+  ];
 }

@@ -1,0 +1,75 @@
+import type { Headline } from '~/components/charts/ChartHeadline';
+import { countDays, type DateRange } from '~/domain/calendarDate';
+import { getEpisodeDurationMs } from '~/domain/episodes';
+import { getStartDate } from '~/domain/episodeStatistics';
+import { getInstantTime } from '~/domain/instant';
+import { computeMeanValue, groupByPeriod, listPeriods, type DailyValue } from '~/domain/periods';
+import type { Episode } from '~/domain/records/episode';
+import { formatDuration } from '~/i18n/formatDuration';
+import { getText, joinParts } from '~/i18n/getText';
+
+import { formatPeriod, type ChartContext } from './ChartContext';
+
+export interface SeverityRating extends DailyValue {
+  episode: Episode;
+}
+
+export type SeverityChart = NonNullable<ReturnType<typeof buildSeverityChart>>;
+
+const MAX_DAYS_WITH_WEEKLY_MEANS = 45;
+const MAX_DAYS_WITH_MONTHLY_MEANS = 731;
+
+function getMeanUnit(range: DateRange): 'week' | 'month' | 'year' {
+  const dayCount = countDays(range);
+  if (dayCount <= MAX_DAYS_WITH_WEEKLY_MEANS) return 'week';
+  return dayCount <= MAX_DAYS_WITH_MONTHLY_MEANS ? 'month' : 'year';
+}
+
+/** Returns null when none of `episodes` is rated. An unrated episode is left out of every mean. */
+export function buildSeverityChart(episodes: readonly Episode[], context: ChartContext) {
+  const ratings = episodes.flatMap((episode): SeverityRating[] =>
+    episode.severity === null
+      ? []
+      : [{ date: getStartDate(episode), value: episode.severity, episode }],
+  );
+  const overallMean = computeMeanValue(ratings);
+  if (overallMean === null) return null;
+
+  const meanUnit = getMeanUnit(context.range);
+  const means = groupByPeriod(
+    ratings,
+    listPeriods(context.range, meanUnit),
+    ({ date }) => date,
+  ).map(({ period, items }) => ({ period, value: computeMeanValue(items) }));
+  const mean = context.formatter.formatNumber(overallMean);
+  const period = formatPeriod(context);
+  const ratedText = getText('common.episodeCount', { count: ratings.length });
+  const share = getText('insights.episodeShare', { part: ratings.length, count: episodes.length });
+  const isEveryEpisodeRated = ratings.length === episodes.length;
+  const headline: Headline = {
+    value: mean,
+    unit: getText(ratings.length > 1 ? 'insights.severity.averageUnit' : 'insights.severity.unit'),
+    caption: joinParts(
+      isEveryEpisodeRated ? ratedText : getText('insights.severity.ratedShare', { share }),
+      period,
+    ),
+  };
+  const summary = getText('insights.severity.summary', { period, mean, episodes: ratedText });
+  return { ratings, means, meanUnit, headline, summary };
+}
+
+export function buildRatingHeadline(
+  { date, value, episode }: SeverityRating,
+  { formatter, currentDate }: ChartContext,
+): Headline {
+  const durationMs = getEpisodeDurationMs(episode);
+  return {
+    value: String(value),
+    unit: getText('insights.severity.unit'),
+    caption: joinParts(
+      formatter.formatRecentDate(date, currentDate),
+      formatter.formatTime(getInstantTime(episode.startAt)),
+      durationMs !== null && formatDuration(durationMs),
+    ),
+  };
+}
