@@ -72,7 +72,7 @@ function classifyRatio(numerator: number, denominator: number): Association {
   return 5 * numerator < 4 * denominator ? 'lessLikely' : 'none';
 }
 
-function getEvidenceLevel(
+function classifyEvidence(
   association: Association,
   zScore: number,
   counts: OutcomeCounts,
@@ -113,6 +113,6 @@ export function analyzeFactor({
     ...counts,
     ratio: denominator === 0 ? null : numerator / denominator,
     zScore,
-    evidenceLevel: getEvidenceLevel(association, zScore, counts),
+    evidenceLevel: classifyEvidence(association, zScore, counts),
   };
 }

@@ -23,3 +23,7 @@ export const weatherSampleSchema = z.object({
 });
 
 export type WeatherSample = z.infer<typeof weatherSampleSchema>;
+
+export function listObservations(samples: readonly WeatherSample[]): WeatherSample[] {
+  return samples.filter(({ source }) => source === 'observation');
+}

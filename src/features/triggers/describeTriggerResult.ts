@@ -1,6 +1,11 @@
 import { clamp } from 'es-toolkit/math';
 
-import { MIN_EPISODES, MIN_FACTOR_DAYS, type FactorComparison } from '~/domain/analyzeFactor';
+import {
+  MIN_EPISODES,
+  MIN_FACTOR_DAYS,
+  type EvidenceLevel,
+  type FactorComparison,
+} from '~/domain/analyzeFactor';
 import type { Formatter } from '~/i18n/createFormatter';
 import { getText } from '~/i18n/getText';
 
@@ -105,4 +110,22 @@ export function describeTriggerResult(
     },
     missingData: null,
   };
+}
+
+/** Returns null for a result without an association, which carries no evidence label. */
+export function getEvidenceLevel(result: TriggerResult): EvidenceLevel | null {
+  const hasAssociation = result.association === 'moreLikely' || result.association === 'lessLikely';
+  return hasAssociation ? result.evidenceLevel : null;
+}
+
+export function hasEvidence(result: TriggerResult): boolean {
+  return result.association !== 'notEnoughData' && result.evidenceLevel !== 'none';
+}
+
+/** Returns `Likely affects you`, `No clear effect` or `Not enough data`. */
+export function getPressureSensitivityLabel(result: TriggerResult): string {
+  if (result.association === 'notEnoughData') return getText('triggers.notEnoughData');
+  return result.association === 'moreLikely' && hasEvidence(result)
+    ? getText('triggers.pressure.likelyAffects')
+    : getText('triggers.pressure.noClearEffect');
 }

@@ -5,6 +5,7 @@ import { listLocalPressureDays, toPressureFactorDays } from '~/domain/pressure';
 import type { DailyLog, SodiumLevel } from '~/domain/records/dailyLog';
 import type { EarCheck } from '~/domain/records/earCheck';
 import type { DiaryRecords } from '~/domain/records/recordTypes';
+import { listObservations } from '~/domain/records/weatherSample';
 import { getSodiumLevel } from '~/domain/sodium';
 
 const HIGH_STRESS_MIN = 4;
@@ -74,7 +75,6 @@ export function listFactorDays({
   earChecks,
   weatherSamples,
 }: FactorRecords): Record<FactorId, FactorDay[]> {
-  const observations = weatherSamples.filter(({ source }) => source === 'observation');
   return {
     highSodium: classifySodium(dailyLogs, 'high'),
     moderateSodium: classifySodium(dailyLogs, 'moderate'),
@@ -101,6 +101,6 @@ export function listFactorDays({
       (litres) => litres < LOW_WATER_BELOW_LITRES,
     ),
     muffledHearing: classifyMuffledHearing(earChecks),
-    pressureDrop: toPressureFactorDays(listLocalPressureDays(observations)),
+    pressureDrop: toPressureFactorDays(listLocalPressureDays(listObservations(weatherSamples))),
   };
 }

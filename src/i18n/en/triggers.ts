@@ -29,9 +29,19 @@ export const triggers = {
     other: '%{outcomeCount} of %{count} days',
   },
   evidence: {
-    strong: { label: 'Consistent pattern' },
-    weak: { label: 'Early sign' },
-    none: { label: 'Could be chance' },
+    strong: {
+      label: 'Consistent pattern',
+      meaning: 'Chance alone rarely produces a link this steady.',
+    },
+    weak: {
+      label: 'Early sign',
+      meaning: 'It stands out, but it may fade as you log more days.',
+    },
+    none: {
+      label: 'Could be chance',
+      meaning:
+        'Almost every diary has a difference like this by luck. It doesn’t show that something is safe either.',
+    },
   },
   notEnoughData: 'Not enough data',
   missing: {
@@ -42,5 +52,33 @@ export const triggers = {
     },
     episodes: 'Needs %{min} episodes to compare, and you’ve logged %{count}',
     comparison: 'Needs both %{days} and other days to compare',
+  },
+  loading: 'Reading your diary…',
+  introduction:
+    'From your whole diary, %{period}. Bars show how many days were followed by an episode within 48 hours.',
+  noLink: 'No clear link',
+  pressure: { likelyAffects: 'Likely affects you', noClearEffect: 'No clear effect' },
+  progress: {
+    title: 'Your triggers',
+    message:
+      'Patterns can appear once your diary has %{days} logged days and %{episodes} episodes. Calm days count as much as bad ones.',
+    days: 'Days logged',
+    episodes: 'Episodes',
+  },
+  method: {
+    title: 'How this works',
+    subtitle: 'What’s compared, and what the labels mean',
+    comparison:
+      'Stillpoint counts how often an episode began in the two days after, say, a high-salt day, and compares that with your other days. Days you didn’t log are left out.',
+    sameDay:
+      'An episode on the same day doesn’t count, since it may have caused the stress or the muffled hearing. For sleep, the count starts on the morning you wake.',
+    evidence:
+      'Episodes often come in spells, so each link is also checked within two-week stretches. That check sets its label.',
+  },
+  disclaimer: 'A pattern is not proof of a cause. Talk it over with your clinician.',
+  lock: {
+    title: 'See what comes before your episodes',
+    message:
+      'Pro compares salt, stress, sleep, caffeine, alcohol, water, hearing and air pressure with your episodes, and tells you when a link could be chance. It needs %{days} logged days and %{episodes} episodes.',
   },
 };

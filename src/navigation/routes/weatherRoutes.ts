@@ -1,3 +1,5 @@
+import { WeatherScreen } from '~/screens/Weather/WeatherScreen';
+
 import type { StackRoute } from './StackRoute';
 
 declare global {
@@ -8,4 +10,4 @@ declare global {
   }
 }
 
-export const weatherRoutes: StackRoute[] = [];
+export const weatherRoutes: StackRoute[] = [{ name: 'Weather', component: WeatherScreen }];

@@ -1,3 +1,17 @@
+import { LockCard } from '~/components/LockCard';
+import { MIN_EPISODES, MIN_FACTOR_DAYS } from '~/domain/analyzeFactor';
+import { useTierLimits } from '~/features/entitlement/useTier';
+import { getText } from '~/i18n/getText';
+
+import { TriggerResultsLoader } from './triggers/TriggerResultsLoader';
+
 export function TriggersPane() {
-  return null;
+  if (useTierLimits().canViewTriggers) return <TriggerResultsLoader />;
+  return (
+    <LockCard
+      icon="git-compare"
+      title={getText('triggers.lock.title')}
+      message={getText('triggers.lock.message', { days: MIN_FACTOR_DAYS, episodes: MIN_EPISODES })}
+    />
+  );
 }

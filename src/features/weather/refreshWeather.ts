@@ -1,0 +1,95 @@
+import { withTimeout } from 'es-toolkit/promise';
+import { attemptAsync } from 'es-toolkit/util';
+
+import { MS_PER_MINUTE } from '~/domain/calendarDate';
+import { findOpenEpisode } from '~/domain/episodes';
+import type { CoarseLocation } from '~/domain/records/weatherSample';
+import { isOnboardedValue } from '~/features/onboarding/isOnboardedValue';
+import type { Runtime } from '~/state/runtime';
+
+import { fetchForecast, fetchObservation, SOURCE_TIMEOUT_MS } from './fetchWeather';
+import {
+  forecastValue,
+  getWeatherStore,
+  refreshedAtValue,
+  type RefreshStatus,
+} from './weatherState';
+
+const REFRESH_INTERVAL_MS = 30 * MS_PER_MINUTE;
+const RETRY_INTERVAL_MS = 5 * MS_PER_MINUTE;
+
+/** Delete all resets `isOnboardedValue`, so a response that arrives after it is discarded. */
+function isDiaryActive({ diary }: Runtime): boolean {
+  return diary.getDeviceValue(isOnboardedValue);
+}
+
+async function refreshForecast(runtime: Runtime, location: CoarseLocation): Promise<void> {
+  const { diary, services } = runtime;
+  const samples = await fetchForecast(services, location);
+  if (samples && isDiaryActive(runtime)) {
+    diary.setDeviceValue(forecastValue, { fetchedAtMs: services.clock.getNowMs(), samples });
+  }
+}
+
+async function storeCurrentWeather(runtime: Runtime): Promise<RefreshStatus> {
+  const { diary, services } = runtime;
+  const [, observation] = await attemptAsync(() => fetchObservation(services));
+  if (!isDiaryActive(runtime)) return 'idle';
+  if (!observation) return 'unavailable';
+  try {
+    diary.saveRecord('weatherSamples', observation);
+    diary.setDeviceValue(refreshedAtValue, services.clock.getNowMs());
+    await refreshForecast(runtime, observation.location);
+    return 'idle';
+  } catch {
+    return 'saveFailed';
+  }
+}
+
+/** Stores an observation and the forecast now. A failure is reported in the weather state. */
+export async function refreshWeather(runtime: Runtime): Promise<void> {
+  const store = getWeatherStore(runtime);
+  if (store.getState().status === 'refreshing') return;
+  store.setState({ status: 'refreshing', attemptedAtMs: runtime.services.clock.getNowMs() });
+  store.setState({ status: await storeCurrentWeather(runtime) });
+}
+
+/** A `startMs` in the future means that the clock was set back, and counts as elapsed. */
+function hasElapsed(intervalMs: number, startMs: number | null, nowMs: number): boolean {
+  return startMs === null || nowMs < startMs || nowMs - startMs >= intervalMs;
+}
+
+function isRefreshDue(runtime: Runtime): boolean {
+  const { diary, services } = runtime;
+  const { permission, status, attemptedAtMs } = getWeatherStore(runtime).getState();
+  if (permission !== 'granted' || !isDiaryActive(runtime)) return false;
+  const refreshedAtMs = diary.getDeviceValue(refreshedAtValue);
+  // The first barometer reading opens a permission prompt on iOS.
+  if (refreshedAtMs === null && findOpenEpisode(diary.listRecords('episodes'))) return false;
+  const nowMs = services.clock.getNowMs();
+  return (
+    hasElapsed(REFRESH_INTERVAL_MS, refreshedAtMs, nowMs) &&
+    (status === 'idle' || hasElapsed(RETRY_INTERVAL_MS, attemptedAtMs, nowMs))
+  );
+}
+
+/** Reads the location permission, then refreshes at most every 30 minutes. It never prompts. */
+export async function refreshWeatherIfDue(runtime: Runtime): Promise<void> {
+  const store = getWeatherStore(runtime);
+  const [, permission] = await attemptAsync(() =>
+    withTimeout(() => runtime.services.locationSource.getPermission(), SOURCE_TIMEOUT_MS),
+  );
+  if (permission === null) {
+    store.setState({ status: 'unavailable' });
+    return;
+  }
+  store.setState({ permission });
+  if (isRefreshDue(runtime)) await refreshWeather(runtime);
+}
+
+/** Opens the system's location prompt. The first refresh continues in the background. */
+export async function requestLocationPermission(runtime: Runtime): Promise<void> {
+  const permission = await runtime.services.locationSource.requestPermission();
+  getWeatherStore(runtime).setState({ permission });
+  if (permission === 'granted' && isDiaryActive(runtime)) void refreshWeather(runtime);
+}
