@@ -3,6 +3,7 @@ import { attemptAsync } from 'es-toolkit/util';
 
 import { MS_PER_MINUTE } from '~/domain/calendarDate';
 import { findOpenEpisode } from '~/domain/episodes';
+import { isSameLocation } from '~/domain/pressure';
 import type { CoarseLocation } from '~/domain/records/weatherSample';
 import { isOnboardedValue } from '~/features/onboarding/isOnboardedValue';
 import type { Runtime } from '~/state/runtime';
@@ -11,6 +12,7 @@ import { fetchForecast, fetchObservation, SOURCE_TIMEOUT_MS } from './fetchWeath
 import {
   forecastValue,
   getWeatherStore,
+  isLocationOff,
   refreshedAtValue,
   type RefreshStatus,
 } from './weatherState';
@@ -23,11 +25,17 @@ function isDiaryActive({ diary }: Runtime): boolean {
   return diary.getDeviceValue(isOnboardedValue);
 }
 
+/** When the source fails, the stored forecast stays unless it is for another location. */
 async function refreshForecast(runtime: Runtime, location: CoarseLocation): Promise<void> {
   const { diary, services } = runtime;
   const samples = await fetchForecast(services, location);
-  if (samples && isDiaryActive(runtime)) {
-    diary.setDeviceValue(forecastValue, { fetchedAtMs: services.clock.getNowMs(), samples });
+  if (!isDiaryActive(runtime)) return;
+  const stored = diary.getDeviceValue(forecastValue);
+  if (samples) {
+    const fetchedAtMs = services.clock.getNowMs();
+    diary.setDeviceValue(forecastValue, { fetchedAtMs, location, samples });
+  } else if (stored && !isSameLocation(stored.location, location)) {
+    diary.setDeviceValue(forecastValue, null);
   }
 }
 
@@ -61,29 +69,24 @@ function hasElapsed(intervalMs: number, startMs: number | null, nowMs: number): 
 
 function isRefreshDue(runtime: Runtime): boolean {
   const { diary, services } = runtime;
-  const { permission, status, attemptedAtMs } = getWeatherStore(runtime).getState();
-  if (permission !== 'granted' || !isDiaryActive(runtime)) return false;
+  const state = getWeatherStore(runtime).getState();
+  if (isLocationOff(state) || !isDiaryActive(runtime)) return false;
   const refreshedAtMs = diary.getDeviceValue(refreshedAtValue);
   // The first barometer reading opens a permission prompt on iOS.
   if (refreshedAtMs === null && findOpenEpisode(diary.listRecords('episodes'))) return false;
   const nowMs = services.clock.getNowMs();
   return (
     hasElapsed(REFRESH_INTERVAL_MS, refreshedAtMs, nowMs) &&
-    (status === 'idle' || hasElapsed(RETRY_INTERVAL_MS, attemptedAtMs, nowMs))
+    (state.status === 'idle' || hasElapsed(RETRY_INTERVAL_MS, state.attemptedAtMs, nowMs))
   );
 }
 
 /** Reads the location permission, then refreshes at most every 30 minutes. It never prompts. */
 export async function refreshWeatherIfDue(runtime: Runtime): Promise<void> {
-  const store = getWeatherStore(runtime);
   const [, permission] = await attemptAsync(() =>
     withTimeout(() => runtime.services.locationSource.getPermission(), SOURCE_TIMEOUT_MS),
   );
-  if (permission === null) {
-    store.setState({ status: 'unavailable' });
-    return;
-  }
-  store.setState({ permission });
+  getWeatherStore(runtime).setState({ permission });
   if (isRefreshDue(runtime)) await refreshWeather(runtime);
 }
 

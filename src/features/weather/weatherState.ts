@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { weatherSampleSchema } from '~/domain/records/weatherSample';
+import { coarseLocationSchema, weatherSampleSchema } from '~/domain/records/weatherSample';
 import type { PermissionState } from '~/services/PermissionState';
 import { defineDeviceValue } from '~/state/deviceValue';
 import type { Runtime } from '~/state/runtime';
@@ -14,6 +14,7 @@ export const forecastSampleSchema = weatherSampleSchema.pick({
 
 const forecastSchema = z.object({
   fetchedAtMs: z.number(),
+  location: coarseLocationSchema,
   samples: z.array(forecastSampleSchema),
 });
 
@@ -32,7 +33,7 @@ export const refreshedAtValue = defineDeviceValue(
 export type RefreshStatus = 'idle' | 'refreshing' | 'unavailable' | 'saveFailed';
 
 export interface WeatherState {
-  /** Null until the system has answered. */
+  /** Null while it is unknown: before the first check, or when that check fails. */
   permission: PermissionState | null;
   status: RefreshStatus;
   attemptedAtMs: number | null;
