@@ -1,0 +1,35 @@
+import { withHealthRationaleLink } from '../../plugins/withHealthRationaleLink';
+
+const MAIN_ACTIVITY = `class MainActivity : ReactActivity() {
+  override fun onCreate(savedInstanceState: Bundle?) {
+    super.onCreate(null)
+  }
+}
+`;
+
+async function applyPlugin(contents) {
+  const config = withHealthRationaleLink({ name: 'App', slug: 'app' }, { url: 'app://privacy' });
+  const result = await config.mods.android.mainActivity({
+    modResults: { contents },
+    modRequest: {},
+  });
+  return result.modResults.contents;
+}
+
+it('converts the launch intent before React Native reads it', async () => {
+  expect(await applyPlugin(MAIN_ACTIVITY)).toMatch(
+    /convertRationaleToLink\(intent\)\s+super\.onCreate/,
+  );
+});
+
+it('adds the conversion to the given url at the end of the class', async () => {
+  expect(await applyPlugin(MAIN_ACTIVITY)).toMatch(
+    /Uri\.parse\("app:\/\/privacy"\)\s+}\s+}\s+}\n$/,
+  );
+});
+
+it('changes nothing when applied again', async () => {
+  const contents = await applyPlugin(MAIN_ACTIVITY);
+
+  expect(await applyPlugin(contents)).toBe(contents);
+});
