@@ -54,6 +54,12 @@ export const healthScreenshots: Screenshot[] = [
     query: 'scenario=empty&permission=denied&flags=health-connect',
     steps: enableInSettings,
   },
+  {
+    name: 'health-prefill',
+    query: 'scenario=empty',
+    steps: [...connectHealth, pressControl('More'), openTab('Today'), pressControl(/^Daily log/)],
+  },
+  { name: 'health-onboarding', query: 'scenario=first-run', steps: [pressControl('I understand')] },
   { name: 'articles', query: 'scenario=empty', steps: openArticles },
   ...Object.entries(ARTICLES).map(([articleId, { title }]) => ({
     name: `article-${articleId}`,

@@ -12,18 +12,19 @@ interface Artwork {
   path: string;
 }
 
+/** No motif suggests rotation, which is unpleasant to look at with vertigo. */
 export const ARTICLE_ARTWORK: Record<ArticleId, Artwork> = {
-  // The spiral of the cochlea.
+  // An ear.
   disease: {
     color: 'primary',
     sun: { cx: 63, cy: 33, r: 15 },
-    path: 'M48 50a4 4 0 0 1 8 0a9 9 0 0 1-18 0a14 14 0 0 1 28 0a20 20 0 0 1-40 0q0-18 12-27',
+    path: 'M29 40a18 18 0 0 1 36 0c0 14-12 15-13 26a9.5 9.5 0 0 1-19 0M39 41a8 8 0 0 1 16 0M39 41v3a5 5 0 0 1 0 10',
   },
-  // Rings around a fixed point.
+  // A level horizon.
   attack: {
     color: 'fullness',
-    sun: { cx: 48, cy: 48, r: 9 },
-    path: 'M31 48a17 17 0 0 1 29-12M65 48a17 17 0 0 1-29 12M48 21a27 27 0 0 1 26 20M48 75a27 27 0 0 1-26-20M24 36q4-8 12-12M72 60q-4 8-12 12',
+    sun: { cx: 48, cy: 36, r: 15 },
+    path: 'M20 58h56M31 67h34M41 76h14',
   },
   // A first-aid cross.
   urgentHelp: {

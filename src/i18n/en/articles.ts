@@ -1,5 +1,5 @@
 export const articles = {
-  subtitle: 'Plain words on what is known, and what isn’t.',
+  subtitle: 'What is known, in plain words.',
   topics: { basics: 'The basics', dailyLife: 'Daily life', care: 'Your care' },
   readingTime: '%{count} min read',
   keyPoints: 'In short',

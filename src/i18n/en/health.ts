@@ -29,13 +29,20 @@ export const health = {
   missingTitle: 'Nothing in this period',
   missingAll: 'Values appear here once your phone, watch or another app records them.',
   connect: {
-    title: 'See more without typing more',
+    title: 'Log more with less typing',
     message: 'Stillpoint can read from %{store}. It never writes to it.',
     prefill: 'Fills in sleep and caffeine in your daily log',
     charts: 'Shows steps, heart rate, blood pressure and more beside your episodes',
     privacy: 'Stays on this phone unless you sync or share it',
     action: 'Connect %{store}',
   },
+  onboarding: {
+    message:
+      '%{store} can fill in your sleep and caffeine, and show steps, heart rate and more beside your episodes.',
+    readOnly: 'Only reads, never writes',
+    ownEntries: 'Never replaces what you type',
+  },
+  prefillBadge: 'From Health',
   toggle: 'Read from %{store}',
   toggleHint: 'Fills in sleep and caffeine. Stillpoint never writes to it.',
   manageAccess: 'Choose what is shared',

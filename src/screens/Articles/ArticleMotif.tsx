@@ -9,7 +9,7 @@ export function ArticleMotif({ articleId, size }: { articleId: ArticleId; size: 
   const { color, sun, path } = ARTICLE_ARTWORK[articleId];
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${MOTIF_SIZE} ${MOTIF_SIZE}`}>
-      <Circle {...sun} fill={palette.illustrationSun} opacity={0.55} />
+      <Circle {...sun} fill={palette.illustrationSun} opacity={0.45} />
       <Path
         d={path}
         fill="none"

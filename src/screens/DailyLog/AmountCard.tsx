@@ -13,6 +13,8 @@ import { getAmountUnits } from '~/domain/amountUnits';
 import { addToAmount, listAmountPresets, stepAmount } from '~/features/dailyLog/amountControls';
 import { getUnitLabel } from '~/features/dailyLog/formatAmount';
 import type { Factor } from '~/features/dailyLog/listMissingFactors';
+import type { FieldPrefill } from '~/features/dailyLog/useFieldPrefill';
+import { PrefillBadge } from '~/features/health/PrefillBadge';
 import { usePreferences } from '~/hooks/useDiary';
 import { useFormatter } from '~/hooks/useFormatter';
 import { getText } from '~/i18n/getText';
@@ -29,9 +31,10 @@ const CARDS = {
 interface Props {
   control: DailyLogControl;
   field: keyof typeof CARDS;
+  prefill?: FieldPrefill;
 }
 
-export function AmountCard({ control, field }: Props) {
+export function AmountCard({ control, field, prefill }: Props) {
   const { factor, icon, offersNone } = CARDS[field];
   const formatter = useFormatter();
   const unit = getAmountUnits(usePreferences())[field];
@@ -40,13 +43,20 @@ export function AmountCard({ control, field }: Props) {
   const label = getText(`records.factors.${factor}`);
   const presets = listAmountPresets(unit, formatter);
   const isBlank = input.text === '';
+
+  function changeText(text: string) {
+    textField.onChange(text);
+    prefill?.markEdited();
+  }
+
   return (
-    <Card>
+    <Card onFocus={prefill?.markTouched}>
       <CardHeader
         icon={icon}
         title={field === 'sleepHours' ? getText('dailyLog.sleepTitle') : label}
         titleColor="onSurface"
         detail={isBlank ? getText('dailyLog.notEntered') : undefined}
+        accessory={prefill?.isPrefilled && <PrefillBadge />}
       />
       <Row isSpread>
         <AmountInput
@@ -57,19 +67,19 @@ export function AmountCard({ control, field }: Props) {
           value={input.text}
           unit={getUnitLabel(unit, Number(input.text))}
           hasError={fieldState.invalid}
-          onChange={textField.onChange}
+          onChange={changeText}
           onBlur={textField.onBlur}
         />
         <Row>
           <IconButton
             icon="remove"
             accessibilityLabel={getText('common.decrease', { label })}
-            onPress={() => textField.onChange(stepAmount(input, -1))}
+            onPress={() => changeText(stepAmount(input, -1))}
           />
           <IconButton
             icon="add"
             accessibilityLabel={getText('common.increase', { label })}
-            onPress={() => textField.onChange(stepAmount(input, 1))}
+            onPress={() => changeText(stepAmount(input, 1))}
           />
         </Row>
       </Row>
@@ -82,7 +92,7 @@ export function AmountCard({ control, field }: Props) {
               {...labels}
               tone="neutral"
               shape="compact"
-              onPress={() => textField.onChange(addToAmount(input, displayedAmount))}
+              onPress={() => changeText(addToAmount(input, displayedAmount))}
               style={styles.preset}
             />
           ))}
@@ -92,7 +102,7 @@ export function AmountCard({ control, field }: Props) {
               shape="compact"
               label={getText('dailyLog.none')}
               accessibilityLabel={getText('dailyLog.noneLabel', { factor: label })}
-              onPress={() => textField.onChange('0')}
+              onPress={() => changeText('0')}
               style={styles.preset}
             />
           )}

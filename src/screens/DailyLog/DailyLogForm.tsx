@@ -11,7 +11,9 @@ import {
   createDailyLogInput,
   createDailyLogSchema,
   saveDailyLog,
+  type DailyLogSubmission,
 } from '~/features/dailyLog/dailyLogForm';
+import { useFieldPrefill } from '~/features/dailyLog/useFieldPrefill';
 import { useCurrentDate } from '~/hooks/useClockValue';
 import { useDeleteWithUndo } from '~/hooks/useDeleteWithUndo';
 import { usePreferences } from '~/hooks/useDiary';
@@ -40,6 +42,8 @@ export function DailyLogForm({ date, onDateChange }: Props) {
     resolver: zodResolver(createDailyLogSchema(context)),
   });
   const { control } = form;
+  const sleepPrefill = useFieldPrefill(form, 'sleepHours', context);
+  const caffeinePrefill = useFieldPrefill(form, 'caffeineMg', context);
   /** The date to open once the user agrees to discard the edits. */
   const [pendingDate, setPendingDate] = useState<CalendarDate | null>(null);
 
@@ -47,6 +51,12 @@ export function DailyLogForm({ date, onDateChange }: Props) {
     if (nextDate === date || nextDate > currentDate) return;
     if (form.formState.isDirty) setPendingDate(nextDate);
     else onDateChange(nextDate);
+  }
+
+  function saveSubmission(submission: DailyLogSubmission) {
+    sleepPrefill.saveClearedState(submission);
+    caffeinePrefill.saveClearedState(submission);
+    saveDailyLog(runtime, submission);
   }
 
   const deletion = storedLog && {
@@ -65,7 +75,7 @@ export function DailyLogForm({ date, onDateChange }: Props) {
       form={form}
       title={getText('dailyLog.title')}
       saveLabel={getText('dailyLog.save')}
-      onSave={(submission) => saveDailyLog(runtime, submission)}
+      onSave={saveSubmission}
       deletion={deletion}
       headerAccessory={
         <PickerButton
@@ -85,12 +95,12 @@ export function DailyLogForm({ date, onDateChange }: Props) {
           <>
             <SodiumCard control={control} storedGrams={storedLog?.sodiumGrams ?? null} />
             <StressCard control={control} />
-            <AmountCard control={control} field="sleepHours" />
+            <AmountCard control={control} field="sleepHours" prefill={sleepPrefill} />
           </>
         }
         second={
           <>
-            <AmountCard control={control} field="caffeineMg" />
+            <AmountCard control={control} field="caffeineMg" prefill={caffeinePrefill} />
             <AmountCard control={control} field="waterL" />
             <AmountCard control={control} field="alcoholDrinks" />
           </>
