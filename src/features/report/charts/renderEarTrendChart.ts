@@ -1,0 +1,42 @@
+import { buildDateLabels, createDateScale } from '~/components/charts/geometry/axes';
+import { buildSymbolPath } from '~/components/charts/geometry/symbols';
+import {
+  buildSeries,
+  buildTimeSeriesGeometry,
+} from '~/components/charts/geometry/timeSeriesGeometry';
+import type { CalendarDate } from '~/domain/calendarDate';
+import type { DailyValue } from '~/domain/periods';
+import { MAX_EAR_RATING } from '~/domain/records/earCheck';
+
+import type { Markup } from '../markup';
+import type { ReportData } from '../ReportData';
+import { renderBaseline, renderLabel, renderPath, renderSvg, renderValueAxis } from './svg';
+
+const SIZE = { width: 214, height: 112 };
+const AREA = { left: 18, top: 6, right: SIZE.width, bottom: 84 };
+const MARKER_Y = AREA.bottom + 7;
+const MARKER_RADIUS = 3;
+const DOT_RADIUS = 1.8;
+
+/** One symptom's ratings, with a tick under each of `episodeDates`. */
+export function renderEarTrendChart(
+  ratings: readonly DailyValue[],
+  episodeDates: readonly CalendarDate[],
+  { range, formatter }: ReportData,
+): Markup {
+  const { ticks, linePath, dots } = buildTimeSeriesGeometry(buildSeries(ratings, range), {
+    range,
+    domain: [0, MAX_EAR_RATING],
+    area: AREA,
+  });
+  const { getX } = createDateScale(range, AREA);
+  const markers = episodeDates.map((date) => ({ x: getX(date), y: MARKER_Y }));
+  return renderSvg(SIZE, [
+    renderValueAxis(ticks, AREA),
+    renderBaseline(AREA),
+    renderPath('line', linePath),
+    renderPath('mark', buildSymbolPath('circle', dots, DOT_RADIUS)),
+    renderPath('axis', buildSymbolPath('tick', markers, MARKER_RADIUS)),
+    buildDateLabels(range, AREA, formatter).map((label) => renderLabel(label, SIZE.height - 4)),
+  ]);
+}
