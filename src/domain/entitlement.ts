@@ -49,3 +49,11 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
 export function isEntitlementActive({ isPro, expiresAt }: Entitlement, nowMs: number): boolean {
   return isPro && (expiresAt === null || toEpochMs(expiresAt) > nowMs);
 }
+
+/**
+ * Clears `isPro` of an answer that had already expired when it arrived. A stored `isPro` past its
+ * `expiresAt` therefore means that no lapse is confirmed: the subscription may have renewed.
+ */
+export function confirmEntitlement(answer: Entitlement, nowMs: number): Entitlement {
+  return { ...answer, isPro: isEntitlementActive(answer, nowMs) };
+}

@@ -4,6 +4,9 @@ import { instantSchema } from '../instant';
 import { datedRecordFields, labelSchema } from './commonFields';
 import { doseTextSchema } from './medication';
 
+export const DOSE_STATUSES = ['taken', 'skipped'] as const;
+export type DoseStatus = (typeof DOSE_STATUSES)[number];
+
 /**
  * The id is `<date>_<reminderId>` for a scheduled dose and `<date>_<uuid>` otherwise. A pending
  * dose is derived from the schedule and never stored.
@@ -18,7 +21,7 @@ export const doseEventSchema = z.object({
   name: labelSchema,
   dose: doseTextSchema,
   scheduledAt: instantSchema,
-  status: z.enum(['taken', 'skipped']),
+  status: z.enum(DOSE_STATUSES),
   takenAt: instantSchema.nullable(),
 });
 
