@@ -63,6 +63,14 @@ export const weather = {
     saveFailed: 'Check that your phone has free storage, then try again.',
     actionFailed: 'That didn’t open. You can allow location in your phone’s settings.',
   },
+  onboarding: {
+    title: 'See if air pressure affects your ears',
+    message:
+      'Stillpoint reads your phone’s own pressure sensor, if it has one. Your location keeps readings from different places apart.',
+    coarse: 'Saved only to about 10 km (6 miles)',
+    foregroundOnly: 'Only while the app is open',
+    sensorPrompt: 'iPhone also asks for Motion & Fitness, for the sensor',
+  },
   checking: 'Checking the pressure…',
   turnOnLocation: 'Turn on location',
 };
