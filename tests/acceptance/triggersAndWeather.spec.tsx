@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE } from '~/domain/calendarDate';
 
-import { readStoredRecords } from '../support/createTestDevice';
+import { readStoredRecords, type TestDeviceOptions } from '../support/createTestDevice';
 import {
   advanceTime,
   openTab,
@@ -16,16 +16,16 @@ import { buildWeatherSample } from '../support/weatherBuilders';
 
 const LOCATION_PROMPT = 'Turn on location for pressure data';
 
-async function openTriggersPane() {
+/** The date is before the first milestone of `buildTriggerDiary`, which would cover the tabs. */
+async function renderTriggersPane(options: TestDeviceOptions) {
+  await renderApp({ now: '2027-03-13T09:41:00+01:00', ...options });
   await openTab('Insights');
   await pressControl('Triggers', 'tab');
 }
 
 describe('triggers', () => {
   it('check 9: shows "Not enough data" and the progress after 10 logged days', async () => {
-    await renderApp({ tier: 'pro', records: buildTriggerDiary(10) });
-
-    await openTriggersPane();
+    await renderTriggersPane({ tier: 'pro', records: buildTriggerDiary(10) });
 
     expect(screen.getByText('Not enough data')).toBeVisible();
     expect(screen.getByLabelText('Days logged, 10 of 30')).toBeVisible();
@@ -33,9 +33,8 @@ describe('triggers', () => {
 
   it('shows a link with both counts and its evidence level', async () => {
     const { dailyLogs, episodes } = buildTriggerDiary(60);
-    await renderApp({ tier: 'pro', records: { dailyLogs, episodes } });
 
-    await openTriggersPane();
+    await renderTriggersPane({ tier: 'pro', records: { dailyLogs, episodes } });
 
     expect(screen.getByText('Episodes 5× more likely after high-salt days')).toBeVisible();
     expect(screen.getByLabelText('Sodium over 4 g, 10 of 10 days')).toBeVisible();
@@ -44,8 +43,7 @@ describe('triggers', () => {
   });
 
   it('says what a factor without enough data lacks', async () => {
-    await renderApp({ tier: 'pro', records: buildTriggerDiary(60) });
-    await openTriggersPane();
+    await renderTriggersPane({ tier: 'pro', records: buildTriggerDiary(60) });
 
     await pressControl(/Not enough data/);
 
@@ -53,26 +51,20 @@ describe('triggers', () => {
   });
 
   it('shows the pressure sensitivity with the forecast', async () => {
-    await renderApp({ tier: 'pro', permission: 'granted', records: buildTriggerDiary(60) });
-
-    await openTriggersPane();
+    await renderTriggersPane({ tier: 'pro', permission: 'granted', records: buildTriggerDiary(60) });
 
     expect(screen.getByText('Likely affects you')).toBeVisible();
     expect(screen.getByRole('img', { name: /^Pressure forecast in hPa: Today/ })).toBeVisible();
   });
 
   it('says that the forecast is unavailable when the source has none', async () => {
-    await renderApp({ tier: 'pro', permission: 'granted', flags: ['barometer-only'] });
-
-    await openTriggersPane();
+    await renderTriggersPane({ tier: 'pro', permission: 'granted', flags: ['barometer-only'] });
 
     expect(screen.getByText('Forecast unavailable')).toBeVisible();
   });
 
   it('shows a lock card and no result on the free tier', async () => {
-    await renderApp({ records: buildTriggerDiary(60) });
-
-    await openTriggersPane();
+    await renderTriggersPane({ records: buildTriggerDiary(60) });
 
     expect(screen.getByRole('button', { name: 'See Stillpoint Pro' })).toBeVisible();
     expect(screen.queryByText(/more likely/)).toBeNull();
