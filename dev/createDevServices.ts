@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { systemClock } from '~/services/clock/systemClock';
 import { systemDateTimePicker } from '~/services/dateTimePicker/systemDateTimePicker';
-import { systemLinkSource } from '~/services/links/systemLinkSource';
+import { createSystemLinkSource } from '~/services/links/createSystemLinkSource';
 import { systemLocaleSource } from '~/services/locale/systemLocaleSource';
 import type { Services } from '~/services/Services';
 import { createMmkvStorage } from '~/services/storage/createMmkvStorage';
@@ -26,7 +26,7 @@ export function createDevServices(launchOptions: LaunchOptions): Services {
     localeSource: systemLocaleSource,
     ...(Platform.OS === 'web'
       ? { dateTimePicker: browserDateTimePicker }
-      : { dateTimePicker: systemDateTimePicker, linkSource: systemLinkSource }),
+      : { dateTimePicker: systemDateTimePicker, linkSource: createSystemLinkSource() }),
   };
   if (diary === 'stored') return { ...services, storage: createMmkvStorage() };
 

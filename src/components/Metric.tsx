@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { getText } from '~/i18n/getText';
 import type { ColorRole } from '~/theme/palettes';
 import type { TextVariant } from '~/theme/typography';
@@ -16,7 +18,7 @@ interface Props {
 /** A headline number with its unit. */
 export function Metric({ value, unit, variant = 'largeTitle', color }: Props) {
   return (
-    <Row accessible align="baseline" gap="xxs" isWrapping>
+    <Row accessible align="baseline" gap="xxs" isWrapping style={styles.metric}>
       <AppText variant={variant} color={value === null ? 'onSurfaceVariant' : color}>
         {value ?? getText('common.missingValue')}
       </AppText>
@@ -28,3 +30,5 @@ export function Metric({ value, unit, variant = 'largeTitle', color }: Props) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ metric: { columnGap: 6, rowGap: 0 } });

@@ -4,6 +4,7 @@ import { useServices } from '~/hooks/useRuntime';
 import { useScreenLayout } from '~/hooks/useScreenLayout';
 import { createThemedStyles } from '~/theme/appTheme';
 import { RADII, SPACING } from '~/theme/metrics';
+import { applyOpacity } from '~/theme/palettes';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -85,7 +86,8 @@ const useStyles = createThemedStyles((palette, paletteName) => ({
     flexDirection: 'row',
     padding: SPACING.xxs,
     borderRadius: RADII.button,
-    backgroundColor: palette.surfaceVariant,
+    // Translucent, so that the track shows on both a card and the background.
+    backgroundColor: applyOpacity(palette.divider, 0.7),
   },
   wrapping: { flexWrap: 'wrap' },
   segment: {

@@ -8,6 +8,7 @@ export const episodes = {
   open: 'Open',
   end: 'End',
   showHelpCard: 'Show help card',
+  timerChannel: 'Lock-screen timer',
   timerTitle: 'Timer running',
   startedEarlier: {
     title: 'Started earlier?',

@@ -12,7 +12,7 @@ import { StillOngoingBanner } from '~/features/episodes/StillOngoingBanner';
 import { useEpisodeControls } from '~/features/episodes/useEpisodeControls';
 import { useOpenEpisode } from '~/features/episodes/useOpenEpisode';
 import { getText } from '~/i18n/getText';
-import { SIZES } from '~/theme/metrics';
+import { SIZES, SPACING } from '~/theme/metrics';
 import { TEXT_VARIANTS } from '~/theme/typography';
 
 import { QuickSymptoms } from './QuickSymptoms';
@@ -50,7 +50,7 @@ export function ActiveEpisodeScreen({ route }: StaticScreenProps<{ isEndRequeste
         />
       }
     >
-      <Row isSpread gap="xxs">
+      <Row isSpread gap="xxs" style={styles.header}>
         <BackButton label={getText('common.back')} onPress={navigation.goBack} />
         <StartTimeButton episode={episode} />
       </Row>
@@ -90,4 +90,7 @@ export function ActiveEpisodeScreen({ route }: StaticScreenProps<{ isEndRequeste
   );
 }
 
-const styles = StyleSheet.create({ timer: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  header: { marginTop: SPACING.xs },
+  timer: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,4 +1,4 @@
-import { union, xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 
 import { Button } from '~/components/Button';
@@ -19,16 +19,22 @@ interface Props {
 }
 
 export function SymptomsCard({ value, onChange }: Props) {
-  const options = listSymptomOptions(useRecords('episodes'), value);
-  /** The text of the user's own symptom, or null while that field is closed. */
-  const [customText, setCustomText] = useState<string | null>(null);
-  const isCustomTextTooLong = (customText ?? '').trim().length > MAX_LABEL_LENGTH;
+  /** The open field for the user's own symptom, and the entry of `value` that it has added. */
+  const [draft, setDraft] = useState<{ text: string; addedSymptom?: string } | null>(null);
+  const otherSymptoms = value.filter((symptom) => symptom !== draft?.addedSymptom);
+  const options = listSymptomOptions(useRecords('episodes'), otherSymptoms);
+  const isDraftTooLong = (draft?.text.trim().length ?? 0) > MAX_LABEL_LENGTH;
 
-  function addCustomSymptom() {
-    if (isCustomTextTooLong) return;
-    const symptom = resolveSymptom(customText ?? '', options);
-    if (symptom) onChange(union(value, [symptom]));
-    setCustomText(null);
+  function closeDraft() {
+    if (!isDraftTooLong) setDraft(null);
+  }
+
+  /** Typed text joins `value` at once, so that Save keeps it without a confirmation. */
+  function changeDraft(text: string) {
+    const symptom = resolveSymptom(text, options);
+    const isAddition = symptom !== '' && !otherSymptoms.includes(symptom);
+    setDraft({ text, addedSymptom: isAddition ? symptom : undefined });
+    onChange(isAddition ? [...otherSymptoms, symptom] : otherSymptoms);
   }
 
   return (
@@ -43,27 +49,26 @@ export function SymptomsCard({ value, onChange }: Props) {
             onPress={() => onChange(xor(value, [symptom]))}
           />
         ))}
-        {customText === null && (
+        {!draft && (
           <Button
             tone="tonal"
             shape="pill"
             icon="add"
             label={getText('episodes.form.addSymptom')}
-            onPress={() => setCustomText('')}
+            onPress={() => setDraft({ text: '' })}
           />
         )}
       </Row>
-      {customText !== null && (
+      {draft && (
         <TextField
           label={getText('episodes.form.customSymptom')}
           autoFocus
           returnKeyType="done"
-          value={customText}
-          onChangeText={setCustomText}
-          onSubmitEditing={addCustomSymptom}
-          onBlur={addCustomSymptom}
+          value={draft.text}
+          onChangeText={changeDraft}
+          onBlur={closeDraft}
           error={
-            isCustomTextTooLong
+            isDraftTooLong
               ? getText('common.validation.tooLong', { max: MAX_LABEL_LENGTH })
               : undefined
           }

@@ -1,0 +1,17 @@
+import { addListener, initial, setItems, type Action } from 'expo-quick-actions';
+
+import type { LinkFeed } from '../links/LinkFeed';
+import type { StartShortcut } from './StartShortcut';
+
+/** Sets the action in the app icon's long-press menu. Its id is its link. */
+export function publishQuickAction({ title, url }: StartShortcut, icon: Action['icon']) {
+  return setItems([{ id: url, title, icon }]);
+}
+
+export const quickActionFeed: LinkFeed = {
+  getLaunchUrl: async () => initial?.id ?? null,
+  subscribeToUrls(listener) {
+    const subscription = addListener((action) => listener(action.id));
+    return () => subscription.remove();
+  },
+};
