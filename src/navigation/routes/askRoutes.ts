@@ -1,3 +1,5 @@
+import { AskScreen } from '~/screens/Ask/AskScreen';
+
 import type { StackRoute } from './StackRoute';
 
 declare global {
@@ -9,4 +11,4 @@ declare global {
   }
 }
 
-export const askRoutes: StackRoute[] = [];
+export const askRoutes: StackRoute[] = [{ name: 'Ask', component: AskScreen }];
