@@ -12,6 +12,7 @@ import {
 } from '../support/renderApp';
 
 const QUESTION = 'How many episodes this month?';
+const RECENT_EPISODE = buildEpisode({ startAt: '2027-03-16T08:00:00+01:00' });
 
 async function openAsk() {
   await openTab('More');
@@ -50,7 +51,7 @@ it('check 8: answers again in the next ISO week', async () => {
 });
 
 it('keeps the answer to a suggestion after a relaunch', async () => {
-  const device = await renderApp({ records: { episodes: [buildEpisode()] }, tier: 'pro' });
+  const device = await renderApp({ records: { episodes: [RECENT_EPISODE] } });
   await openAsk();
   await pressControl('Episodes this month');
   await pressControl('Send question');
@@ -59,6 +60,18 @@ it('keeps the answer to a suggestion after a relaunch', async () => {
   await openAsk();
 
   expect(screen.getByText(/You logged 1 episode from Mar 1 to Mar 17/)).toBeVisible();
+});
+
+it('drops "yesterday" from an answer on a later day', async () => {
+  const device = await renderApp({ records: { episodes: [RECENT_EPISODE] } });
+  await openAsk();
+  await sendQuestions('When was my last episode?');
+  expect(screen.getByText('yesterday')).toBeVisible();
+
+  device.clock.setNow('2027-03-18T09:00:00+01:00');
+  await resumeApp();
+
+  expect(screen.queryByText('yesterday')).toBeNull();
 });
 
 it('gives the fixed reply to an unmatched question', async () => {

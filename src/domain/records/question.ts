@@ -5,7 +5,12 @@ import { recordFields } from './commonFields';
 
 export const MAX_QUESTION_LENGTH = 300;
 
-const headlineSchema = z.object({ value: z.string().max(100), unit: z.string().max(200) });
+const headlineSchema = z.object({
+  value: z.string().max(100),
+  unit: z.string().max(200),
+  /** `unit` is a phrase such as "yesterday", which holds only on the date of `askedAt`. */
+  isUnitRelative: z.boolean().optional(),
+});
 
 export const questionSchema = z.object({
   ...recordFields,

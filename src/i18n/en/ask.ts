@@ -43,7 +43,7 @@ export const ask = {
   },
   entries: {
     episode: { one: 'episode', other: 'episodes' },
-    dose: { one: 'dose taken', other: 'doses taken' },
+    dose: { one: 'dose', other: 'doses' },
     earCheck: { one: 'ear check', other: 'ear checks' },
     hearingTest: { one: 'hearing test', other: 'hearing tests' },
     loggedDay: { one: 'logged day', other: 'logged days' },
@@ -89,6 +89,7 @@ export const ask = {
       one: '1 more began earlier and ran into that time.',
       other: '%{count} more began earlier and ran into that time.',
     },
+    withoutSkippedDoses: 'Skipped doses aren’t counted.',
     withoutEarChecks: 'Ear checks aren’t included.',
     tooShortForRate: 'That’s too little time for an average.',
     unequalPeriods: 'The periods differ in length: %{earlier} and %{later} days.',

@@ -6,7 +6,6 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Ask: undefined;
-      Articles: undefined;
     }
   }
 }

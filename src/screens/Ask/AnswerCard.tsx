@@ -18,17 +18,23 @@ interface Props {
 
 export function AnswerCard({ question: { text, askedAt, headline, answer }, currentDate }: Props) {
   const { formatRecentDate } = useFormatter();
+  const askedDate = getInstantDate(askedAt);
+  const isUnitOutdated = headline?.isUnitRelative && askedDate !== currentDate;
   return (
     <Card style={styles.card}>
       <Row align="baseline" canStack>
         <AppText role="heading" variant="headline" style={styles.question}>
           {text}
         </AppText>
-        <Caption style={styles.date}>
-          {formatRecentDate(getInstantDate(askedAt), currentDate)}
-        </Caption>
+        <Caption style={styles.date}>{formatRecentDate(askedDate, currentDate)}</Caption>
       </Row>
-      {headline && <Metric variant="title1" {...headline} />}
+      {headline && (
+        <Metric
+          variant="title1"
+          value={headline.value}
+          unit={isUnitOutdated ? undefined : headline.unit}
+        />
+      )}
       <Caption>{answer}</Caption>
     </Card>
   );

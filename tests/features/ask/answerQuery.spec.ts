@@ -196,6 +196,7 @@ describe('last', () => {
     expect(getAnswer('last episode', { episodes }).headline).toEqual({
       value: 'Mar 14',
       unit: '3 days ago',
+      isUnitRelative: true,
     });
   });
 

@@ -29,6 +29,7 @@ function formatDateHeadline(date: CalendarDate, { formatter, currentDate }: Answ
   return {
     value: formatter.formatRecentDate(date, currentDate),
     unit: count < 0 ? '' : getText('ask.daysAgo', { count }),
+    isUnitRelative: true,
   };
 }
 

@@ -96,6 +96,7 @@ export function summarizeEvents(
   const notes = [
     ...(coveredRange.from === range?.from ? [] : [getText('ask.notes.diaryStart', { date })]),
     ...(intent.subject === 'episode' ? listEpisodeNotes(intent, coveredRange, context) : []),
+    ...(intent.subject === 'dose' ? [getText('ask.notes.withoutSkippedDoses')] : []),
   ];
   const values = { entries: describeEntryCount(intent, entries.length, context), period };
 

@@ -36,12 +36,15 @@ function rewriteElapsedTime(tokens: Token[]): Token[] {
 
 const COMMAND_OR_STATEMENT = /^(please )?(log|record|track|enter|take|start|note|i|im|ive)\b/;
 const HABIT_QUESTION = /^(do|did|have|has|was|am|is) .*\b(every|each|daily)\b/;
+/** Here "mean" is the verb, not an average. */
+const MEANING_QUESTION = /^(what )?(does|do) (?!you).*\bmean\b/;
 const QUESTION_WORD =
   /\b(how|what|whats|when|know|see|like|wonder|wondering|curious|average|count|number|total|than)\b/;
 
 /** "Log an episode", "I had an attack" and "Do I drink daily?" use known words, but are no query. */
 function isUnsupportedSentence(words: readonly string[]): boolean {
   const text = words.join(' ');
+  if (MEANING_QUESTION.test(text)) return true;
   return (
     (COMMAND_OR_STATEMENT.test(text) || HABIT_QUESTION.test(text)) && !QUESTION_WORD.test(text)
   );

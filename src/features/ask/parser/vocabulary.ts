@@ -94,7 +94,8 @@ export const CUE_PHRASES = {
   loudness: 'how loud, loudness/volume/louder/quieter, how noisy/noticeable, noisier',
   amount: `how/hows/much/amount/intake/consumption/use/usage, how much/high/well/good/salty/full,
     quantity, how dull/heavy/tense`,
-  hours: 'hour/hours/minutes, time spent, spend/spent',
+  hours: 'hour/hours/minutes',
+  timeSpent: 'spend/spent',
   mass: 'mg/milligrams/g/grams',
   liquid: 'l/litres/liters/ml/oz/ounces, fl/fluid oz/ounces',
   alcoholUnits: 'units',
@@ -168,7 +169,7 @@ export const FILLER_PHRASES = `a/an/the/of/in/on/at/for/with/during/over/within/
   i cant/dont remember/recall/know, ive forgotten, not sure, im not sure, help me,
   go ahead, i have a question, be able to, hi/hey there, is it possible to see/know, came/come on,
   symptoms of, good afternoon, a rough/quick,
-  left me, to stop/end/ease/settle, running/sitting/standing at, in there, for my/the doctor/gp/ent/consultant/specialist/audiologist/clinician/appointment,
+  were/are they, left me, to stop/end/ease/settle, running/sitting/standing at, in there, for my/the doctor/gp/ent/consultant/specialist/audiologist/clinician/appointment,
   my/the doctor/gp/ent/consultant/specialist/audiologist/clinician wants/needs to know,
   my/the doctor/gp/ent/consultant/specialist/audiologist/clinician asked`;
 
