@@ -88,6 +88,15 @@ export function createDiaryStore(storage: KeyValueStorage, clock: Clock) {
     }
   }
 
+  /** Stores which version the server holds. The record is unchanged, so nothing is published. */
+  function setSyncedUpdatedAt(type: RecordType, id: string, syncedUpdatedAt: number | null): void {
+    const previousEntry = getEntry(type, id);
+    if (!previousEntry) return;
+    const entry = { ...previousEntry, syncedUpdatedAt };
+    repository.writeEntry(type, id, entry);
+    getCache(type).entryById.set(id, entry);
+  }
+
   /** `updatedAt` exceeds its previous value even if the clock was set back. */
   function createLocalEntry<T extends RecordType>(
     type: T,
@@ -160,6 +169,8 @@ export function createDiaryStore(storage: KeyValueStorage, clock: Clock) {
     clearAll,
     getEntry,
     writeEntries,
+    setSyncedUpdatedAt,
+    syncQueue: repository.syncQueue,
     listIds: repository.listIds,
     countInvalidRecords: repository.countInvalidRecords,
     isFromNewerVersion: repository.isFromNewerVersion,

@@ -12,6 +12,8 @@ import {
 } from '~/domain/records/recordTypes';
 import type { KeyValueStorage } from '~/services/storage/KeyValueStorage';
 
+import { createSyncQueue } from './syncQueue';
+
 const META_PARTITION = 'meta';
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 const INVALID_PARTITION = 'invalid';
@@ -22,6 +24,10 @@ export interface RecordEntry<T extends RecordType = RecordType> {
   syncedUpdatedAt: number | null;
   /** Null for a tombstone. */
   record: DiaryRecord<T> | null;
+}
+
+export function isEntryQueued({ updatedAt, syncedUpdatedAt }: RecordEntry): boolean {
+  return updatedAt !== syncedUpdatedAt;
 }
 
 const envelopeSchema = z.object({
@@ -46,6 +52,8 @@ function parseEntry<T extends RecordType>(type: T, json: string): RecordEntry<T>
 
 /** Reads and writes record entries, one storage key each, and validates every read. */
 export function createRecordRepository(storage: KeyValueStorage) {
+  const syncQueue = createSyncQueue(storage);
+
   function readSchemaVersion(): number | undefined {
     const storedVersion = storage.getString(META_PARTITION, SCHEMA_VERSION_KEY);
     return storedVersion === undefined ? undefined : Number(storedVersion);
@@ -75,7 +83,9 @@ export function createRecordRepository(storage: KeyValueStorage) {
     } else if (schemaVersion > SCHEMA_VERSION) {
       throw new Error(`Stored schemaVersion ${schemaVersion} is newer than ${SCHEMA_VERSION}`);
     }
+    if (isEntryQueued(entry)) syncQueue.addKey({ type, id });
     storage.setString(getPartition(type, id), id, JSON.stringify(entry));
+    if (!isEntryQueued(entry)) syncQueue.removeKey({ type, id });
   }
 
   /** Returns the sorted ids of `type`, tombstones included. `range` applies to dated types. */
@@ -94,5 +104,5 @@ export function createRecordRepository(storage: KeyValueStorage) {
     return storage.listKeys(INVALID_PARTITION).length;
   }
 
-  return { isFromNewerVersion, readEntry, writeEntry, listIds, countInvalidRecords };
+  return { isFromNewerVersion, readEntry, writeEntry, listIds, countInvalidRecords, syncQueue };
 }
