@@ -1,4 +1,12 @@
-import { spawnSync } from 'node:child_process';
+import { listMissingPrerequisites, LOOPBACK_HOST, runWithEmulators } from './runWithEmulators';
 
-const { status } = spawnSync('jest', process.argv.slice(2), { stdio: 'inherit' });
-process.exitCode = status ?? 1;
+async function runTests(): Promise<number> {
+  const missingNames = listMissingPrerequisites();
+  if (missingNames.length > 0) {
+    console.error(`The tests need ${missingNames.join(' and ')} for the Firebase emulators.`);
+    return 1;
+  }
+  return runWithEmulators(['jest', ...process.argv.slice(2)], LOOPBACK_HOST);
+}
+
+void runTests().then(process.exit);
