@@ -10,7 +10,7 @@ import {
   type CalendarMonth,
   type DateRange,
 } from './calendarDate';
-import { getEpisodeRange, listEpisodesInRange } from './episodes';
+import { getEpisodeRange } from './episodes';
 import { getInstantDate } from './instant';
 import { groupByPeriod, intersectRanges, listPeriods } from './periods';
 import type { Episode } from './records/episode';
@@ -62,8 +62,11 @@ export function listEpisodeDates(
   range: DateRange,
   currentDate: CalendarDate,
 ): CalendarDate[] {
-  const dates = listEpisodesInRange(episodes, range, currentDate).flatMap((episode) =>
-    listDates(intersectRanges(getEpisodeRange(episode, currentDate), range)),
-  );
+  const dates = episodes.flatMap((episode) => {
+    const { from, to } = intersectRanges(getEpisodeRange(episode, currentDate), range);
+    if (from > to) return [];
+    // Most episodes touch one day, which needs no date arithmetic.
+    return from === to ? from : listDates({ from, to });
+  });
   return uniq(dates).sort();
 }

@@ -1,8 +1,8 @@
 import type { TextVariant } from '~/theme/typography';
 
 import { Caption } from '../Caption';
-import { Column } from '../Column';
 import { Metric } from '../Metric';
+import { HeadlineFrame } from './HeadlineFrame';
 
 export interface Headline {
   /** Null shows a dash. */
@@ -11,17 +11,17 @@ export interface Headline {
   caption: string;
 }
 
+interface Props extends Headline {
+  isInspected: boolean;
+  variant?: TextVariant;
+}
+
 /** The number above a plot: the period's figure, or the inspected point's. */
-export function ChartHeadline({
-  value,
-  unit,
-  caption,
-  variant,
-}: Headline & { variant?: TextVariant }) {
+export function ChartHeadline({ value, unit, caption, isInspected, variant }: Props) {
   return (
-    <Column>
+    <HeadlineFrame isInspected={isInspected}>
       <Metric value={value} unit={unit} variant={variant} />
       <Caption>{caption}</Caption>
-    </Column>
+    </HeadlineFrame>
   );
 }

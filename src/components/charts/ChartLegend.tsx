@@ -15,11 +15,11 @@ export interface LegendItem extends SymbolStyle {
 export function ChartLegend({ items }: { items: readonly LegendItem[] }) {
   if (items.length === 0) return null;
   return (
-    <Row aria-hidden isWrapping gap="xxs" style={styles.legend}>
+    <Row aria-hidden isWrapping gap="xxs">
       {items.map(({ label, ...symbolStyle }) => (
-        <Row key={label} gap="xxs" style={styles.shrinking}>
+        <Row key={label} gap="xxs" style={styles.item}>
           <LegendSymbol {...symbolStyle} />
-          <Caption variant="footnote" style={styles.shrinking}>
+          <Caption variant="footnote" style={styles.label}>
             {label}
           </Caption>
         </Row>
@@ -29,6 +29,6 @@ export function ChartLegend({ items }: { items: readonly LegendItem[] }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACING.md },
-  shrinking: { flexShrink: 1 },
+  item: { flexShrink: 1, marginRight: SPACING.sm },
+  label: { flexShrink: 1 },
 });

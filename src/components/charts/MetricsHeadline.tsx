@@ -9,6 +9,7 @@ import { Column } from '../Column';
 import { Metric } from '../Metric';
 import { Row } from '../Row';
 import type { SymbolStyle } from './ChartSymbols';
+import { HeadlineFrame } from './HeadlineFrame';
 import { LegendSymbol } from './LegendSymbol';
 
 export interface LabelledMetric {
@@ -25,13 +26,17 @@ export interface Metrics {
 }
 
 /** The headline of a plot with several series: one number for each. */
-export function MetricsHeadline({ metrics, caption }: Metrics) {
+export function MetricsHeadline({
+  metrics,
+  caption,
+  isInspected,
+}: Metrics & { isInspected: boolean }) {
   const { isStacked } = useScreenLayout();
   return (
-    <Column gap="xxs">
-      <Row align="flex-start" isWrapping style={isStacked && styles.wrapping}>
+    <HeadlineFrame isInspected={isInspected}>
+      <Row align="flex-start" isWrapping>
         {metrics.map(({ label, value, unit, symbol }) => (
-          <Column key={label} style={!isStacked && styles.cell}>
+          <Column key={label} style={isStacked ? styles.wrappingCell : styles.cell}>
             <Metric value={value} unit={unit} />
             <Row gap="xxs">
               {symbol && <LegendSymbol {...symbol} />}
@@ -42,12 +47,13 @@ export function MetricsHeadline({ metrics, caption }: Metrics) {
           </Column>
         ))}
       </Row>
-      <Caption>{caption}</Caption>
-    </Column>
+      <Caption style={styles.caption}>{caption}</Caption>
+    </HeadlineFrame>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { flex: 1 },
-  wrapping: { columnGap: SPACING.xl },
+  caption: { marginTop: SPACING.xxs },
+  wrappingCell: { marginRight: SPACING.md },
 });

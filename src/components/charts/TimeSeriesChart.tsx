@@ -114,7 +114,10 @@ export function TimeSeriesChart(props: Props) {
 
   return (
     <Column gap="xs">
-      <ChartHeadline {...(inspectedHeadline ?? buildHeadline({ period: range, value: mean }))} />
+      <ChartHeadline
+        isInspected={!!inspectedPoint}
+        {...(inspectedHeadline ?? buildHeadline({ period: range, value: mean }))}
+      />
       <InspectablePlot
         summary={buildSummary()}
         inspectedText={inspectedHeadline && describeHeadline(inspectedHeadline)}

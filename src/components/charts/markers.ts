@@ -14,7 +14,7 @@ export function buildHearingTestMarkers(dates: readonly CalendarDate[]): MarkerS
 }
 
 export function buildTreatmentMarkers(dates: readonly CalendarDate[]): MarkerSet {
-  return { dates, label: getText('treatments.treatment'), shape: 'triangle', color: 'primary' };
+  return { dates, label: getText('treatments.treatment'), shape: 'circle', color: 'primary' };
 }
 
 /** Uses thin ticks in a range so long that triangles would merge. */

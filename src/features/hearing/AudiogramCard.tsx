@@ -56,7 +56,7 @@ export function AudiogramCard({ visit, earlierVisits, onPressHeader, children }:
         detail={chart.dateText}
         onPress={onPressHeader}
       />
-      <MetricsHeadline {...(inspectedHeadline ?? chart.headline)} />
+      <MetricsHeadline isInspected={!!frequencyHz} {...(inspectedHeadline ?? chart.headline)} />
       <AudiogramPlot
         visit={visit}
         earlierVisit={earlierVisit}

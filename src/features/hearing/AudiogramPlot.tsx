@@ -1,6 +1,5 @@
 import { Rect } from 'react-native-svg';
 
-import { createPlotArea, LABEL_ROW_HEIGHT } from '~/components/charts/chartLayout';
 import { ChartText } from '~/components/charts/ChartText';
 import { buildAudiogramAxes, getFrequencyX } from '~/components/charts/geometry/audiogramGeometry';
 import { InspectablePlot } from '~/components/charts/InspectablePlot';
@@ -18,8 +17,10 @@ import { SPACING } from '~/theme/metrics';
 
 import { AudiogramTrace } from './AudiogramTrace';
 
-const PLOT_BOTTOM = 274;
+const PLOT_TOP = 28;
+const PLOT_BOTTOM = 270;
 const AXIS_WIDTH = 32;
+const UNIT_WIDTH = 12;
 
 interface Props extends Pick<InspectionSurfaceProps, 'summary' | 'inspectedText' | 'inspection'> {
   visit: HearingVisit;
@@ -31,11 +32,7 @@ interface Props extends Pick<InspectionSurfaceProps, 'summary' | 'inspectedText'
 export function AudiogramPlot({ visit, earlierVisit, frequencies, ...surfaceProps }: Props) {
   const palette = usePalette();
   const { width, onLayout } = useMeasuredWidth();
-  const area = {
-    ...createPlotArea(width, 0, AXIS_WIDTH),
-    top: LABEL_ROW_HEIGHT,
-    bottom: PLOT_BOTTOM,
-  };
+  const area = { left: AXIS_WIDTH, top: PLOT_TOP, right: width - UNIT_WIDTH, bottom: PLOT_BOTTOM };
   const { frequencyLabels, ticks, typicalRangeBottom } = buildAudiogramAxes(area);
   const targets = frequencies.map((frequencyHz) => ({ x: getFrequencyX(frequencyHz, area) }));
   // The left ear is drawn last: its cross stays visible inside the right ear's circle.
@@ -65,15 +62,12 @@ export function AudiogramPlot({ visit, earlierVisit, frequencies, ...surfaceProp
       <LabelRow
         labels={[
           ...frequencyLabels,
-          {
-            text: getText('hearing.audiogram.hertz'),
-            x: area.right + SPACING.xs - 2,
-            anchor: 'start',
-          },
+          { text: getText('hearing.audiogram.hertz'), x: width, anchor: 'end' },
         ]}
         top={0}
       />
-      <ValueAxis ticks={ticks} area={area} />
+      <ChartText text={getText('hearing.decibels')} x={SPACING.md} y={area.top} weight="semibold" />
+      <ValueAxis ticks={ticks} area={area} side="left" />
       <InspectionCursor point={getInspectedItem(targets, surfaceProps.inspection)} area={area} />
       {earlierVisit &&
         listTests(earlierVisit).map((test) => (

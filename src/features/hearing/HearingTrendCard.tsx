@@ -34,7 +34,7 @@ export function HearingTrendCard({ visits }: { visits: readonly HearingVisit[] }
   return (
     <Card>
       <CardHeader icon="pulse" title={getText('hearing.trend.title')} />
-      <MetricsHeadline {...headline} />
+      <MetricsHeadline isInspected={!!inspectedVisit} {...headline} />
       <HearingTrendPlot
         chart={chart}
         inspection={inspection}

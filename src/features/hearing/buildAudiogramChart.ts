@@ -72,7 +72,7 @@ export function buildAudiogramChart(
       thresholds.includes('noResponse') && getText('hearing.audiogram.arrowGuide'),
       lacksAverage && getText('hearing.audiogram.missingAverage'),
       describeRecentEpisode(date, episodes, currentDate),
-    ]).join(' '),
+    ]).join('\n'),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { CalendarDate, DateRange } from '~/domain/calendarDate';
 import type { Formatter } from '~/i18n/createFormatter';
+import { getText } from '~/i18n/getText';
 
 /** What every chart needs besides its records. */
 export interface ChartContext {
@@ -10,5 +11,10 @@ export interface ChartContext {
 
 /** Formats `period`, which defaults to the chart's whole range. */
 export function formatPeriod(context: ChartContext, period = context.range): string {
-  return context.formatter.formatDateRange(period, context.currentDate);
+  const { formatter, currentDate } = context;
+  const isSinceEarlierYear =
+    period.to === currentDate && period.from.slice(0, 4) < currentDate.slice(0, 4);
+  return isSinceEarlierYear
+    ? getText('insights.since', { date: formatter.formatDate(period.from, 'shortWithYear') })
+    : formatter.formatDateRange(period, currentDate);
 }

@@ -18,7 +18,6 @@ import {
   fitDomain,
 } from '~/components/charts/geometry/timeSeriesGeometry';
 import { InspectablePlot } from '~/components/charts/InspectablePlot';
-import { InspectionCursor } from '~/components/charts/InspectionCursor';
 import { LabelRow } from '~/components/charts/LabelRow';
 import { MarkerRows } from '~/components/charts/MarkerRows';
 import {
@@ -26,6 +25,7 @@ import {
   buildTreatmentMarkers,
   omitEmptyMarkers,
 } from '~/components/charts/markers';
+import { PeriodColumns } from '~/components/charts/PeriodColumns';
 import { getInspectedItem, useInspection } from '~/components/charts/useInspection';
 import { ValueAxis } from '~/components/charts/ValueAxis';
 import { useMeasuredWidth } from '~/hooks/useMeasuredWidth';
@@ -71,7 +71,7 @@ export function TimelineCard({ chart, context, children }: Props) {
   return (
     <Card>
       <CardHeader icon="bar-chart" color="episode" title={chart.title} />
-      <ChartHeadline {...(details ?? chart).headline} />
+      <ChartHeadline isInspected={!!inspectedPoint} {...(details ?? chart).headline} />
       <InspectablePlot
         summary={chart.summary}
         inspectedText={
@@ -83,8 +83,13 @@ export function TimelineCard({ chart, context, children }: Props) {
         height={labelsTop + LABEL_ROW_HEIGHT}
         onLayout={onLayout}
       >
+        <PeriodColumns
+          spans={points}
+          inspectedSpan={inspectedPoint}
+          top={area.top}
+          bottom={labelsTop}
+        />
         <ValueAxis ticks={ticks} area={area} />
-        <InspectionCursor point={inspectedPoint && { x: inspectedPoint.x }} area={area} />
         <Path d={barsPath} fill={palette.episode} />
         <MarkerRows markerSets={markerSets} range={range} area={area} />
         <LabelRow labels={buildLabels(range, area, formatter)} top={labelsTop} />

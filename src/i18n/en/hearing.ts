@@ -9,7 +9,7 @@ export const hearing = {
   frequency: '%{value} Hz',
   noResponse: 'No response',
   notTested: 'Not tested',
-  noAverage: 'no average',
+  noAverage: '(no average)',
   earResult: '%{ear} %{result}',
   wordScores: 'Word recognition: %{scores}',
   percent: '%{value}%',

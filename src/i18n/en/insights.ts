@@ -10,6 +10,7 @@ export const insights = {
     locked: '%{label}, with Stillpoint Pro',
   },
   episodeShare: { one: '%{part} of %{count} episode', other: '%{part} of %{count} episodes' },
+  since: 'Since %{date}',
   noEpisodesYet: 'No episodes logged yet',
   noEpisodesInRange: 'No episodes in this period',
   severity: {

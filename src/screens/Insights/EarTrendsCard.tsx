@@ -70,7 +70,7 @@ export function EarTrendsCard({ chart, context, onChangeEar }: Props) {
           onChange={onChangeEar}
         />
       )}
-      <MetricsHeadline {...(inspectedHeadline ?? chart.headline)} />
+      <MetricsHeadline isInspected={!!inspectedPeriod} {...(inspectedHeadline ?? chart.headline)} />
       <InspectablePlot
         summary={chart.summary}
         inspectedText={inspectedHeadline && describeMetricsHeadline(inspectedHeadline)}

@@ -1,12 +1,9 @@
-import { G, Line, Rect } from 'react-native-svg';
-
 import { Card } from '~/components/Card';
 import { CardHeader } from '~/components/CardHeader';
 import { ChartHeadline } from '~/components/charts/ChartHeadline';
 import { createPlotArea, LABEL_ROW_HEIGHT } from '~/components/charts/chartLayout';
 import { ChartLegend, type LegendItem } from '~/components/charts/ChartLegend';
 import { ChartSymbols } from '~/components/charts/ChartSymbols';
-import { ChartText } from '~/components/charts/ChartText';
 import { describeHeadline } from '~/components/charts/describeChart';
 import { buildDateLabels, buildPeriodLabels } from '~/components/charts/geometry/axes';
 import { buildSeverityGeometry } from '~/components/charts/geometry/severityGeometry';
@@ -19,27 +16,23 @@ import { buildRatingHeadline, type SeverityChart } from '~/features/insights/bui
 import type { ChartContext } from '~/features/insights/ChartContext';
 import { useMeasuredWidth } from '~/hooks/useMeasuredWidth';
 import { getText } from '~/i18n/getText';
-import { usePalette } from '~/theme/appTheme';
-import { SPACING } from '~/theme/metrics';
+
+import { SeverityBand } from './SeverityBand';
 
 const PLOT_HEIGHT = 150;
-const MIN_LABELLED_BAND_WIDTH = 26;
-
-/** Below this mean, the band is too low to hold its label. */
-const MIN_LABELLED_MEAN = 2;
 
 export function SeverityCard({ chart, context }: { chart: SeverityChart; context: ChartContext }) {
   const { range, formatter } = context;
-  const palette = usePalette();
   const { width, onLayout } = useMeasuredWidth();
   const inspection = useInspection(chart);
   const area = createPlotArea(width, PLOT_HEIGHT);
-  const { ticks, dots, dotRadius, bands } = buildSeverityGeometry(chart, range, area);
+  const { ticks, dots, dotRadius, isDense, bands } = buildSeverityGeometry(chart, range, area);
   const buildLabels = chart.meanUnit === 'week' ? buildDateLabels : buildPeriodLabels;
   const inspectedRating = getInspectedItem(chart.ratings, inspection);
   const inspectedHeadline = inspectedRating && buildRatingHeadline(inspectedRating, context);
+  const dotColor = isDense ? 'heatmap1' : 'episode';
   const legend: LegendItem[] = [
-    { label: getText('insights.severity.oneEpisode'), shape: 'circle', color: 'episode' },
+    { label: getText('insights.severity.oneEpisode'), shape: 'circle', color: dotColor },
     {
       label: getText(`insights.severity.averages.${chart.meanUnit}`),
       shape: 'dash',
@@ -47,10 +40,14 @@ export function SeverityCard({ chart, context }: { chart: SeverityChart; context
       strokeWidth: 2.5,
     },
   ];
+  // Dense dots would hide the means, so they are drawn under the bands.
+  const dotSymbols = (
+    <ChartSymbols shape="circle" color={dotColor} points={dots} radius={dotRadius} />
+  );
   return (
     <Card>
       <CardHeader icon="analytics" color="episode" title={getText('insights.severity.title')} />
-      <ChartHeadline {...(inspectedHeadline ?? chart.headline)} />
+      <ChartHeadline isInspected={!!inspectedRating} {...(inspectedHeadline ?? chart.headline)} />
       <InspectablePlot
         summary={chart.summary}
         inspectedText={inspectedHeadline && describeHeadline(inspectedHeadline)}
@@ -61,36 +58,11 @@ export function SeverityCard({ chart, context }: { chart: SeverityChart; context
         onLayout={onLayout}
       >
         <ValueAxis ticks={ticks} area={area} />
-        {bands.map(({ value, x, y, left, width: bandWidth }) => (
-          <G key={x}>
-            <Rect
-              x={left}
-              y={y}
-              width={bandWidth}
-              height={area.bottom - y}
-              fill={palette.episode}
-              opacity={0.13}
-            />
-            <Line
-              x1={left}
-              x2={left + bandWidth}
-              y1={y}
-              y2={y}
-              stroke={palette.heatmap3}
-              strokeWidth={2.5}
-            />
-            {bandWidth >= MIN_LABELLED_BAND_WIDTH && value >= MIN_LABELLED_MEAN && (
-              <ChartText
-                text={formatter.formatNumber(value)}
-                x={x}
-                y={area.bottom - SPACING.sm}
-                color="onSurface"
-                weight="bold"
-              />
-            )}
-          </G>
+        {isDense && dotSymbols}
+        {bands.map((band) => (
+          <SeverityBand key={band.x} {...band} bottom={area.bottom} />
         ))}
-        <ChartSymbols shape="circle" color="episode" points={dots} radius={dotRadius} />
+        {!isDense && dotSymbols}
         <InspectionCursor point={getInspectedItem(dots, inspection)} area={area} color="episode" />
         <LabelRow labels={buildLabels(range, area, formatter)} top={area.bottom} />
       </InspectablePlot>

@@ -34,7 +34,11 @@ export function SymptomCard({ chart }: { chart: SymptomChart }) {
         color="episode"
         title={getText(`insights.symptoms.${inspectedRow ? 'inspectedTitle' : 'title'}`)}
       />
-      <ChartHeadline {...(inspectedRow ?? chart).headline} variant="title1" />
+      <ChartHeadline
+        isInspected={!!inspectedRow}
+        {...(inspectedRow ?? chart).headline}
+        variant="title1"
+      />
       <InspectionSurface
         summary={chart.summary}
         inspectedText={inspectedRow && describeHeadline(inspectedRow.headline)}

@@ -34,7 +34,11 @@ export function WeekdayCard({ chart }: { chart: WeekdayChart }) {
         color="episode"
         title={getText(`insights.weekdays.${inspectedDay ? 'inspectedTitle' : 'title'}`)}
       />
-      <ChartHeadline {...(inspectedDay ?? chart).headline} variant="title1" />
+      <ChartHeadline
+        isInspected={!!inspectedDay}
+        {...(inspectedDay ?? chart).headline}
+        variant="title1"
+      />
       <InspectablePlot
         summary={chart.summary}
         inspectedText={inspectedDay && describeHeadline(inspectedDay.headline)}

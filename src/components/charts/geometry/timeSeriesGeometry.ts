@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent, pairs } from 'd3-array';
 import { area as createArea, curveMonotoneX } from 'd3-shape';
 
 import { countDays, type DateRange } from '~/domain/calendarDate';
@@ -20,10 +20,16 @@ export interface PeriodMean {
   value: number | null;
 }
 
-export type TimeSeriesPoint = PeriodMean & HorizontalSpan & { y: number | null };
+interface LinePoint {
+  x: number;
+  y: number | null;
+}
+
+type TimeSeriesPoint = PeriodMean & HorizontalSpan & LinePoint;
 
 export type TimeSeriesGeometry = ReturnType<typeof buildTimeSeriesGeometry>;
 
+const MAX_POINTS_WITH_DOTS = 31;
 const MAX_DAILY_DAY_COUNT = 124;
 const MAX_WEEKLY_DAY_COUNT = 731;
 
@@ -52,27 +58,39 @@ export function fitDomain(values: readonly (number | null)[], minSpan: number): 
   return [lowerBound, Math.max(max, lowerBound + minSpan)];
 }
 
-/** Returns a line and the area from it down to `baselineY`. Both break where `y` is null. */
-export function buildLinePaths(
-  points: readonly { x: number; y: number | null }[],
-  baselineY: number,
-) {
-  const area = createArea<(typeof points)[number]>()
+/**
+ * Returns a line that breaks where `y` is null, the straight segments that span those gaps, and
+ * the area down to `baselineY`. A line with gaps has no area, whose slivers would look like bars.
+ */
+export function buildLinePaths(points: readonly LinePoint[], baselineY: number) {
+  const area = createArea<LinePoint>()
     .defined(({ y }) => y !== null)
     .x(({ x }) => x)
     .y0(baselineY)
     .y1(({ y }) => y ?? baselineY)
     .curve(curveMonotoneX);
-  return { linePath: area.lineY1()(points) ?? '', areaPath: area(points) ?? '' };
+  const plottedPoints = points
+    .map(({ x, y }, index) => ({ x, y, index }))
+    .filter(({ y }) => y !== null);
+  const gapPath = pairs(plottedPoints)
+    .filter(([start, end]) => end.index - start.index > 1)
+    .map(([start, end]) => `M${start.x},${start.y}L${end.x},${end.y}`)
+    .join('');
+  return {
+    linePath: area.lineY1()(points) ?? '',
+    gapPath,
+    areaPath: gapPath ? '' : (area(points) ?? ''),
+  };
 }
 
-/** Returns the points that need a dot: the last, and those that no line segment reaches. */
-function listDots(points: readonly TimeSeriesPoint[]): Point[] {
+/** Marks every point of a short series. In a long one, marks the last and the isolated points. */
+function listDots(points: readonly LinePoint[]): Point[] {
   const hasValue = (index: number) => typeof points[index]?.y === 'number';
+  const isShort = points.length <= MAX_POINTS_WITH_DOTS;
   const lastIndex = points.findLastIndex(({ y }) => y !== null);
   return points.flatMap(({ x, y }, index) => {
     const isIsolated = !hasValue(index - 1) && !hasValue(index + 1);
-    return y !== null && (isIsolated || index === lastIndex) ? { x, y } : [];
+    return y !== null && (isShort || isIsolated || index === lastIndex) ? { x, y } : [];
   });
 }
 
