@@ -87,7 +87,7 @@ describe('hearing tests', () => {
     it('states a change of 10 dB or more', async () => {
       await openFromTab('More', /^Hearing tests/, { hearingTests });
 
-      expect(screen.getByText('Left ear 15 dB worse than on Jan 5')).toBeVisible();
+      expect(screen.getByText('Left ear 15 dB worse since Jan 5')).toBeVisible();
     });
   });
 });

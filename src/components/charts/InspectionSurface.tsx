@@ -37,10 +37,10 @@ export function InspectionSurface(props: InspectionSurfaceProps) {
     );
   }
 
-  function selectIndex(index: number | null) {
+  function selectIndex(index: number) {
     if (index === inspection.index || targets.length === 0) return;
     haptics.playSelection();
-    inspection.setIndex(index);
+    inspection.selectIndex(index);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
@@ -61,8 +61,8 @@ export function InspectionSurface(props: InspectionSurfaceProps) {
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
     .onStart((touch) => {
-      const index = findNearestIndex(touch);
-      selectIndex(index === inspection.index ? null : index);
+      haptics.playSelection();
+      inspection.toggleIndex(findNearestIndex(touch));
     });
 
   return (

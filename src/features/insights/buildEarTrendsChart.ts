@@ -1,12 +1,12 @@
 import { maxBy } from 'es-toolkit/array';
 
 import { describeEpisodeDays, describeMetrics } from '~/components/charts/describeChart';
-import { buildSeries, getSeriesUnit } from '~/components/charts/geometry/timeSeriesGeometry';
+import { buildSeries, listSeriesPeriods } from '~/components/charts/geometry/timeSeriesGeometry';
 import type { LabelledMetric, Metrics } from '~/components/charts/MetricsHeadline';
 import { isDateInRange, type DateRange } from '~/domain/calendarDate';
 import { filterChecksByEar, listDailyEarRatings } from '~/domain/earRatings';
 import { listEpisodeDates } from '~/domain/episodeStatistics';
-import { computeMeanValue, listPeriods } from '~/domain/periods';
+import { computeMeanValue } from '~/domain/periods';
 import type { Ear } from '~/domain/records/commonFields';
 import { EAR_SYMPTOMS, type EarCheck, type EarSymptom } from '~/domain/records/earCheck';
 import type { DiaryRecords } from '~/domain/records/recordTypes';
@@ -61,7 +61,7 @@ export function buildEarTrendsChart(
     ear,
     earName,
     earOptions,
-    periods: listPeriods(range, getSeriesUnit(range)),
+    periods: listSeriesPeriods(range),
     rows: EAR_SYMPTOMS.map((symptom) => ({
       symptom,
       series: buildSeries(ratings[symptom], range),

@@ -1,9 +1,10 @@
 import type { Headline } from '~/components/charts/ChartHeadline';
+import { averageByPeriod } from '~/components/charts/geometry/timeSeriesGeometry';
 import { countDays, type DateRange } from '~/domain/calendarDate';
 import { getEpisodeDurationMs } from '~/domain/episodes';
 import { getStartDate } from '~/domain/episodeStatistics';
 import { getInstantTime } from '~/domain/instant';
-import { computeMeanValue, groupByPeriod, listPeriods, type DailyValue } from '~/domain/periods';
+import { computeMeanValue, listPeriods, type DailyValue } from '~/domain/periods';
 import type { Episode } from '~/domain/records/episode';
 import { formatDuration } from '~/i18n/formatDuration';
 import { getText, joinParts } from '~/i18n/getText';
@@ -36,11 +37,7 @@ export function buildSeverityChart(episodes: readonly Episode[], context: ChartC
   if (overallMean === null) return null;
 
   const meanUnit = getMeanUnit(context.range);
-  const means = groupByPeriod(
-    ratings,
-    listPeriods(context.range, meanUnit),
-    ({ date }) => date,
-  ).map(({ period, items }) => ({ period, value: computeMeanValue(items) }));
+  const means = averageByPeriod(ratings, listPeriods(context.range, meanUnit));
   const mean = context.formatter.formatNumber(overallMean);
   const period = formatPeriod(context);
   const ratedText = getText('common.episodeCount', { count: ratings.length });

@@ -35,8 +35,8 @@ export const hearing = {
   trend: {
     title: 'Hearing over time',
     average: 'Average level',
-    worse: '%{ear} %{value} dB worse than on %{date}',
-    better: '%{ear} %{value} dB better than on %{date}',
+    worse: '%{ear} %{value} dB worse since %{date}',
+    better: '%{ear} %{value} dB better since %{date}',
     significantChange: 'Change of %{value} dB or more',
     singleTest: 'Add another test to see how your hearing changes.',
     summary: {

@@ -47,6 +47,12 @@ describe('time series', () => {
     expect(points.at(-1)?.value).toBe(6);
   });
 
+  it('joins the one-day first week of a year to the next week', () => {
+    const { points } = layOutDays([10, ...Array(364).fill(2)]);
+
+    expect(points[0]?.value).toBe(3);
+  });
+
   it('has at most 124 points for any range of up to ten years', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 3653 }), (dayCount) => {

@@ -1,7 +1,7 @@
 import { extent, pairs } from 'd3-array';
 import { area as createArea, curveMonotoneX } from 'd3-shape';
 
-import { countDays, type DateRange } from '~/domain/calendarDate';
+import { countDays, DAYS_PER_WEEK, type DateRange } from '~/domain/calendarDate';
 import { computeMeanValue, groupByPeriod, listPeriods, type DailyValue } from '~/domain/periods';
 
 import {
@@ -40,11 +40,31 @@ export function getSeriesUnit(range: DateRange) {
   return dayCount <= MAX_WEEKLY_DAY_COUNT ? 'week' : 'month';
 }
 
-/** Returns one mean for each day, week or month of `range`, as `getSeriesUnit` selects. */
+/**
+ * Splits `range` by `getSeriesUnit`. A first week or month that is clipped to a few days joins the
+ * next, because the mean of so few values would look like a spike.
+ */
+export function listSeriesPeriods(range: DateRange): DateRange[] {
+  const unit = getSeriesUnit(range);
+  const periods = listPeriods(range, unit);
+  const [first, second, ...others] = periods;
+  if (unit === 'day' || !first || !second || countDays(first) >= DAYS_PER_WEEK) return periods;
+  return [{ from: first.from, to: second.to }, ...others];
+}
+
+/** Returns the mean of `values` in each of the periods from `listSeriesPeriods`. */
 export function buildSeries(values: readonly DailyValue[], range: DateRange): PeriodMean[] {
-  return groupByPeriod(values, listPeriods(range, getSeriesUnit(range)), ({ date }) => date).map(
-    ({ period, items }) => ({ period, value: computeMeanValue(items) }),
-  );
+  return averageByPeriod(values, listSeriesPeriods(range));
+}
+
+export function averageByPeriod(
+  values: readonly DailyValue[],
+  periods: readonly DateRange[],
+): PeriodMean[] {
+  return groupByPeriod(values, periods, ({ date }) => date).map(({ period, items }) => ({
+    period,
+    value: computeMeanValue(items),
+  }));
 }
 
 /**
