@@ -8,11 +8,11 @@ export const SAMPLE_LOCATION: CoarseLocation = { lat: 52.5, lon: 13.4 };
 
 const MEAN_PRESSURE_HPA = 1013;
 
-/** Their sum drops by 5 hPa or more on about one day in six. */
+/** Their sum drops by 5 hPa or more on about one day in five. */
 const PRESSURE_WAVES = [
   { periodDays: 0.5, amplitudeHpa: 0.6 },
   { periodDays: 3.3, amplitudeHpa: 4 },
-  { periodDays: 7.9, amplitudeHpa: 6 },
+  { periodDays: 8.2, amplitudeHpa: 6 },
   { periodDays: 17, amplitudeHpa: 4 },
 ];
 

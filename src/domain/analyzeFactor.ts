@@ -96,7 +96,7 @@ export function analyzeFactor({
     return { association: 'notEnoughData' };
   }
   const isInBucketByDay = new Map<number, boolean>();
-  for (const { date, isInBucket } of factorDays) isInBucketByDay.set(toDayIndex(date), isInBucket);
+  factorDays.forEach((day) => isInBucketByDay.set(toDayIndex(day.date), day.isInBucket));
   const episodeDays = new Set(episodeStartDates.map(toDayIndex));
   const currentDay = toDayIndex(currentDate);
 

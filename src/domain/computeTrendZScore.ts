@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 
 const BLOCK_LENGTH_DAYS = 14;
 
@@ -9,55 +9,41 @@ interface TrendInput {
   currentDay: number;
 }
 
-/** Sums over the days of one block. `x` is the exposure; `y` is 1 if an episode starts, else 0. */
-interface BlockSums {
-  dayCount: number;
-  sumX: number;
-  sumXSquared: number;
-  sumY: number;
-  sumXY: number;
-}
-
-function sumBlocks({ isInBucketByDay, episodeDays, currentDay }: TrendInput): BlockSums[] {
-  const sumsByBlock = new Map<number, BlockSums>();
-
-  function addDay(day: number, exposure: number): void {
-    if (day >= currentDay) return;
-    const blockIndex = Math.floor(day / BLOCK_LENGTH_DAYS);
-    let sums = sumsByBlock.get(blockIndex);
-    if (!sums) {
-      sums = { dayCount: 0, sumX: 0, sumXSquared: 0, sumY: 0, sumXY: 0 };
-      sumsByBlock.set(blockIndex, sums);
-    }
-    sums.dayCount += 1;
-    sums.sumX += exposure;
-    sums.sumXSquared += exposure * exposure;
+/**
+ * Returns U = Σ (x − x̄) y and V = Σ (x − x̄)² · Σ (y − ȳ)² / (n − 1) over the days of one block.
+ * `x` is the share of a day's two previous days, where known, that are in the bucket. `y` is 1 if
+ * an episode starts on the day, else 0, so Σ y² equals Σ y.
+ */
+function scoreBlock(blockIndex: number, { isInBucketByDay, episodeDays, currentDay }: TrendInput) {
+  const firstDay = blockIndex * BLOCK_LENGTH_DAYS;
+  const endDay = Math.min(firstDay + BLOCK_LENGTH_DAYS, currentDay);
+  let dayCount = 0;
+  let sumX = 0;
+  let sumXSquared = 0;
+  let sumY = 0;
+  let sumXY = 0;
+  for (let day = firstDay; day < endDay; day += 1) {
+    const oneDayBefore = isInBucketByDay.get(day - 1);
+    const twoDaysBefore = isInBucketByDay.get(day - 2);
+    const knownValue = oneDayBefore ?? twoDaysBefore;
+    if (knownValue === undefined) continue;
+    const isMixed = twoDaysBefore !== undefined && twoDaysBefore !== knownValue;
+    const x = isMixed ? 0.5 : knownValue ? 1 : 0;
+    dayCount += 1;
+    sumX += x;
+    sumXSquared += x * x;
     if (episodeDays.has(day)) {
-      sums.sumY += 1;
-      sums.sumXY += exposure;
+      sumY += 1;
+      sumXY += x;
     }
   }
-
-  // A day's exposure is the share of its two previous days, where known, that are in the bucket.
-  isInBucketByDay.forEach((isInBucket, day) => {
-    const wasInBucket = isInBucketByDay.get(day - 1) ?? isInBucket;
-    addDay(day + 1, (Number(wasInBucket) + Number(isInBucket)) / 2);
-    // Otherwise the iteration for `day + 1` adds `day + 2`.
-    if (!isInBucketByDay.has(day + 1)) addDay(day + 2, Number(isInBucket));
-  });
-  return [...sumsByBlock.values()];
-}
-
-/** Returns Σ (x − x̄) y. */
-function computeScore({ dayCount, sumX, sumY, sumXY }: BlockSums): number {
-  return sumXY - (sumX * sumY) / dayCount;
-}
-
-/** Returns Σ (x − x̄)² · Σ (y − ȳ)² / (n − 1). Since `y` is 0 or 1, Σ y² equals Σ y. */
-function computeVariance({ dayCount, sumX, sumXSquared, sumY }: BlockSums): number {
+  if (dayCount < 2) return { score: 0, variance: 0 };
   const xDeviation = sumXSquared - sumX ** 2 / dayCount;
   const yDeviation = sumY - sumY ** 2 / dayCount;
-  return (xDeviation * yDeviation) / (dayCount - 1);
+  return {
+    score: sumXY - (sumX * sumY) / dayCount,
+    variance: (xDeviation * yDeviation) / (dayCount - 1),
+  };
 }
 
 /**
@@ -65,7 +51,11 @@ function computeVariance({ dayCount, sumX, sumXSquared, sumY }: BlockSums): numb
  * 14-day blocks keeps a flare from being attributed to a factor that changed at the same time.
  */
 export function computeTrendZScore(input: TrendInput): number {
-  const blocks = sumBlocks(input).filter(({ dayCount }) => dayCount > 1);
-  const variance = sum(blocks.map(computeVariance));
-  return variance === 0 ? 0 : sum(blocks.map(computeScore)) / Math.sqrt(variance);
+  // A block without an episode adds 0 to both sums.
+  const blockIndexes = new Set(
+    Array.from(input.episodeDays, (day) => Math.floor(day / BLOCK_LENGTH_DAYS)),
+  );
+  const blocks = Array.from(blockIndexes, (blockIndex) => scoreBlock(blockIndex, input));
+  const variance = sumBy(blocks, (block) => block.variance);
+  return variance === 0 ? 0 : sumBy(blocks, (block) => block.score) / Math.sqrt(variance);
 }

@@ -1,5 +1,5 @@
-import { groupBy, maxBy, minBy } from 'es-toolkit/array';
-import { meanBy, round } from 'es-toolkit/math';
+import { maxBy, minBy } from 'es-toolkit/array';
+import { round } from 'es-toolkit/math';
 
 import type { FactorDay } from './analyzeFactor';
 import { MS_PER_HOUR, toDayIndex, type CalendarDate } from './calendarDate';
@@ -13,7 +13,9 @@ const TREND_TOLERANCE_MS = MS_PER_HOUR;
 const LEVEL_TREND_MAX_HPA = 1;
 
 export type PressureSample = Pick<WeatherSample, 'observedAt' | 'pressureHpa'>;
-type LocatedSample = PressureSample & Pick<WeatherSample, 'location'>;
+
+/** Samples without a `location` count as being from one place. */
+type LocatedSample = PressureSample & { location?: CoarseLocation };
 
 export interface PressureDay {
   date: CalendarDate;
@@ -28,82 +30,76 @@ export interface PressureTrend {
   changeHpa: number;
 }
 
-export function isSameLocation(first: CoarseLocation, second: CoarseLocation): boolean {
-  return first.lat === second.lat && first.lon === second.lon;
+export function isSameLocation(first?: CoarseLocation, second?: CoarseLocation): boolean {
+  return first?.lat === second?.lat && first?.lon === second?.lon;
 }
 
 export function isPressureDrop({ dropHpa }: PressureDay): boolean {
   return dropHpa !== null && dropHpa >= PRESSURE_DROP_MIN_HPA;
 }
 
-/** Returns each date that has samples, with those samples, in date order. */
-function groupByDate<Sample extends PressureSample>(samples: readonly Sample[]) {
-  const samplesByDate = groupBy(samples, ({ observedAt }) => getInstantDate(observedAt));
-  return Object.keys(samplesByDate)
-    .sort()
-    .map((date) => ({ date, samples: samplesByDate[date] ?? [] }));
+/** The samples of one date and location. */
+interface DailySum {
+  date: CalendarDate;
+  location: CoarseLocation | undefined;
+  sampleCount: number;
+  sumHpa: number;
 }
 
-function compareConsecutiveDays(
-  groups: readonly { date: CalendarDate; samples: readonly PressureSample[] }[],
-): PressureDay[] {
-  const days = groups.map(({ date, samples }) => ({
-    date,
-    dayIndex: toDayIndex(date),
-    meanHpa: meanBy(samples, ({ pressureHpa }) => pressureHpa),
-  }));
-  return days.map(({ date, dayIndex, meanHpa }, index) => {
-    const previousDay = days[index - 1];
-    const isConsecutive = previousDay?.dayIndex === dayIndex - 1;
-    return {
-      date,
-      meanHpa,
-      dropHpa: isConsecutive ? round(previousDay.meanHpa - meanHpa, 1) : null,
-    };
-  });
-}
+/** Returns, for each date, one sum for each of its locations. */
+function sumByDate(samples: readonly LocatedSample[]): Map<CalendarDate, DailySum[]> {
+  const sumsByDate = new Map<CalendarDate, DailySum[]>();
 
-/** Returns the daily means of `samples` from one location, in date order. */
-export function listPressureDays(samples: readonly PressureSample[]): PressureDay[] {
-  return compareConsecutiveDays(groupByDate(samples));
-}
-
-function selectMostSampledLocation(samples: LocatedSample[]): LocatedSample[] {
-  const firstLocation = samples[0]?.location;
-  if (firstLocation && samples.every(({ location }) => isSameLocation(location, firstLocation))) {
-    return samples;
+  function findOrCreateSum(date: CalendarDate, location: DailySum['location']): DailySum {
+    const sums = sumsByDate.get(date) ?? [];
+    const existingSum = sums.find((sum) => isSameLocation(sum.location, location));
+    if (existingSum) return existingSum;
+    const newSum = { date, location, sampleCount: 0, sumHpa: 0 };
+    sums.push(newSum);
+    sumsByDate.set(date, sums);
+    return newSum;
   }
-  const samplesByLocation = groupBy(samples, ({ location }) => `${location.lat},${location.lon}`);
-  return maxBy(Object.values(samplesByLocation), (group) => group.length) ?? [];
+
+  let sum: DailySum | undefined;
+  samples.forEach(({ observedAt, location, pressureHpa }) => {
+    // Consecutive samples usually share a sum, which saves most lookups.
+    if (!sum || !observedAt.startsWith(sum.date) || !isSameLocation(sum.location, location)) {
+      sum = findOrCreateSum(getInstantDate(observedAt), location);
+    }
+    sum.sampleCount += 1;
+    sum.sumHpa += pressureHpa;
+  });
+  return sumsByDate;
 }
 
 /**
- * Returns daily means that never combine locations, since 40 m of altitude equals about 5 hPa.
- * A day uses its most sampled location, and has no `dropHpa` if the previous day's differs.
+ * Returns daily means in date order. They never combine locations, since 40 m of altitude equals
+ * about 5 hPa: a day uses its most sampled location, and is compared only with the same one.
  */
-export function listLocalPressureDays(samples: readonly LocatedSample[]): PressureDay[] {
-  const groups = groupByDate(samples).map((group) => ({
-    date: group.date,
-    samples: selectMostSampledLocation(group.samples),
-  }));
-  const locations = groups.map((group) => group.samples[0]?.location);
-  return compareConsecutiveDays(groups).map((day, index) => {
-    const location = locations[index];
-    const previousLocation = locations[index - 1];
-    const isComparable = location && previousLocation && isSameLocation(location, previousLocation);
-    return isComparable ? day : { ...day, dropHpa: null };
-  });
+export function listPressureDays(samples: readonly LocatedSample[]): PressureDay[] {
+  const sumsByDate = sumByDate(samples);
+  const days: PressureDay[] = [];
+  let previous: { dayIndex: number; location: DailySum['location']; meanHpa: number } | undefined;
+  for (const date of [...sumsByDate.keys()].sort()) {
+    const sum = maxBy(sumsByDate.get(date) ?? [], ({ sampleCount }) => sampleCount);
+    if (!sum) continue;
+    const dayIndex = toDayIndex(date);
+    const meanHpa = sum.sumHpa / sum.sampleCount;
+    const dropHpa =
+      previous?.dayIndex === dayIndex - 1 && isSameLocation(previous.location, sum.location)
+        ? round(previous.meanHpa - meanHpa, 1)
+        : null;
+    days.push({ date, meanHpa, dropHpa });
+    previous = { dayIndex, location: sum.location, meanHpa };
+  }
+  return days;
 }
 
-export function toPressureFactorDays(days: readonly PressureDay[]): FactorDay[] {
-  return days
+/** Returns each date that is comparable with the day before, and whether its mean dropped. */
+export function findPressureDropDays(samples: readonly LocatedSample[]): FactorDay[] {
+  return listPressureDays(samples)
     .filter(({ dropHpa }) => dropHpa !== null)
     .map((day) => ({ date: day.date, isInBucket: isPressureDrop(day) }));
-}
-
-/** Returns each date that has samples on it and on the day before, and whether its mean dropped. */
-export function findPressureDropDays(samples: readonly PressureSample[]): FactorDay[] {
-  return toPressureFactorDays(listPressureDays(samples));
 }
 
 /** Compares `latest` with the sample nearest to 3 hours before it. Null without one 2–4 hours old. */

@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 
 import { fromDayIndex } from '~/domain/calendarDate';
-import {
-  computePressureTrend,
-  findPressureDropDays,
-  listLocalPressureDays,
-} from '~/domain/pressure';
+import { computePressureTrend, findPressureDropDays, listPressureDays } from '~/domain/pressure';
 
 import { buildWeatherSample, OTHER_LOCATION } from '../support/weatherBuilders';
 
@@ -66,14 +62,14 @@ describe('findPressureDropDays', () => {
   });
 });
 
-describe('listLocalPressureDays', () => {
+describe('listPressureDays', () => {
   it('does not compare days at different locations', () => {
     const samples = [
       buildWeatherSample('2027-03-01T12:00:00+01:00', 1013),
       buildWeatherSample('2027-03-02T12:00:00+01:00', 920, { location: OTHER_LOCATION }),
     ];
 
-    expect(listLocalPressureDays(samples)[1].dropHpa).toBeNull();
+    expect(listPressureDays(samples)[1].dropHpa).toBeNull();
   });
 
   it('averages only the most sampled location of a day', () => {
@@ -84,7 +80,7 @@ describe('listLocalPressureDays', () => {
       buildWeatherSample('2027-03-02T18:00:00+01:00', 1013),
     ];
 
-    expect(listLocalPressureDays(samples)[1]).toEqual({
+    expect(listPressureDays(samples)[1]).toEqual({
       date: '2027-03-02',
       meanHpa: 1012,
       dropHpa: 1,

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { dropRightWhile, sortBy } from 'es-toolkit/array';
 
 import { analyzeFactor, EVIDENCE_LEVELS, type FactorAnalysis } from '~/domain/analyzeFactor';
 import { addCalendarDays, type CalendarDate, type DateRange } from '~/domain/calendarDate';
@@ -23,7 +23,7 @@ export interface TriggerAnalysis {
   /** The number of daily logs in `period`. */
   loggedDayCount: number;
   episodeCount: number;
-  /** One result for each factor: strongest evidence first, `notEnoughData` last. */
+  /** One result for each factor: by evidence, `moreLikely` before `lessLikely`, `notEnoughData` last. */
   results: TriggerResult[];
 }
 
@@ -34,6 +34,10 @@ export function loadTriggerRecords(diary: DiaryStore): TriggerRecords {
     earChecks: diary.listRecords('earChecks'),
     weatherSamples: diary.listRecords('weatherSamples'),
   };
+}
+
+function takeThroughDate<T extends { id: string }>(records: readonly T[], lastDate: CalendarDate) {
+  return dropRightWhile(records, ({ id }) => getIdDate(id) > lastDate);
 }
 
 function getSortRank(result: TriggerResult): number {
@@ -51,12 +55,10 @@ export function analyzeTriggers(
   currentDate: CalendarDate,
   lastDate = currentDate,
 ): TriggerAnalysis {
-  const firstExcludedDate = addCalendarDays(lastDate, 1);
-  const isIncluded = ({ id }: { id: string }) => id < firstExcludedDate;
   const factorRecords = {
-    dailyLogs: records.dailyLogs.filter(isIncluded),
-    earChecks: records.earChecks.filter(isIncluded),
-    weatherSamples: records.weatherSamples.filter(isIncluded),
+    dailyLogs: takeThroughDate(records.dailyLogs, lastDate),
+    earChecks: takeThroughDate(records.earChecks, lastDate),
+    weatherSamples: takeThroughDate(records.weatherSamples, lastDate),
   };
   const episodeStartDates = records.episodes
     .map(({ startAt }) => getInstantDate(startAt))
@@ -70,7 +72,7 @@ export function analyzeTriggers(
       factorDays,
       episodeStartDates,
       // An outcome window that extends past `lastDate` is still open.
-      currentDate: lastDate < currentDate ? firstExcludedDate : currentDate,
+      currentDate: lastDate < currentDate ? addCalendarDays(lastDate, 1) : currentDate,
     });
     return { ...analysis, factorId, factorDayCount: factorDays.length, episodeCount };
   });
@@ -83,6 +85,6 @@ export function analyzeTriggers(
     period: { from: firstDate, to: lastDate },
     loggedDayCount: factorRecords.dailyLogs.length,
     episodeCount,
-    results: sortBy(results, [getSortRank]),
+    results: sortBy(results, [getSortRank, ({ association }) => association === 'lessLikely']),
   };
 }

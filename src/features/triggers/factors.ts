@@ -1,7 +1,7 @@
 import type { FactorDay } from '~/domain/analyzeFactor';
 import { addCalendarDays, type CalendarDate } from '~/domain/calendarDate';
 import { getInstantDate } from '~/domain/instant';
-import { listLocalPressureDays, toPressureFactorDays } from '~/domain/pressure';
+import { findPressureDropDays } from '~/domain/pressure';
 import type { DailyLog, SodiumLevel } from '~/domain/records/dailyLog';
 import type { EarCheck } from '~/domain/records/earCheck';
 import type { DiaryRecords } from '~/domain/records/recordTypes';
@@ -37,10 +37,10 @@ function classifyLogs<Value>(
   isInBucket: (value: Value) => boolean,
 ): FactorDay[] {
   const factorDays: FactorDay[] = [];
-  for (const log of logs) {
+  logs.forEach((log) => {
     const value = getValue(log);
     if (value !== null) factorDays.push({ date: log.date, isInBucket: isInBucket(value) });
-  }
+  });
   return factorDays;
 }
 
@@ -101,6 +101,6 @@ export function listFactorDays({
       (litres) => litres < LOW_WATER_BELOW_LITRES,
     ),
     muffledHearing: classifyMuffledHearing(earChecks),
-    pressureDrop: toPressureFactorDays(listLocalPressureDays(listObservations(weatherSamples))),
+    pressureDrop: findPressureDropDays(listObservations(weatherSamples)),
   };
 }

@@ -21,7 +21,14 @@ export function ForecastSection() {
     currentDate: useCurrentDate(),
     formatter: useFormatter(),
   });
-  if (!forecast) return <Caption>{getText('weather.forecast.unavailable')}</Caption>;
+  if (!forecast) {
+    return (
+      <Row>
+        <Icon name="calendar-outline" />
+        <Caption style={styles.sentence}>{getText('weather.forecast.unavailable')}</Caption>
+      </Row>
+    );
+  }
   const dropSentences = forecast.days.flatMap(({ drop }) => drop?.sentence ?? []);
   return (
     <>

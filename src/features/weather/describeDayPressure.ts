@@ -2,7 +2,7 @@ import { mean } from 'd3-array';
 
 import type { CalendarDate } from '~/domain/calendarDate';
 import { getInstantDate } from '~/domain/instant';
-import { isPressureDrop, listLocalPressureDays, type PressureDay } from '~/domain/pressure';
+import { isPressureDrop, listPressureDays, type PressureDay } from '~/domain/pressure';
 import { listObservations, type WeatherSample } from '~/domain/records/weatherSample';
 import type { Formatter } from '~/i18n/createFormatter';
 import { getText, joinParts } from '~/i18n/getText';
@@ -30,7 +30,7 @@ export function describeDayPressure(
   format: WeatherFormat,
 ) {
   const observations = listObservations(samples);
-  const day = listLocalPressureDays(observations).find((candidate) => candidate.date === date);
+  const day = listPressureDays(observations).find((candidate) => candidate.date === date);
   if (!day) return null;
   const daySamples = observations.filter(({ observedAt }) => getInstantDate(observedAt) === date);
   const humidityPct = mean(daySamples, (sample) => sample.humidityPct);

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { DateRange } from '~/domain/calendarDate';
 import type { DailyValue } from '~/domain/periods';
-import { listLocalPressureDays } from '~/domain/pressure';
+import { listPressureDays } from '~/domain/pressure';
 import { listObservations } from '~/domain/records/weatherSample';
 import { useRecords } from '~/hooks/useDiary';
 
@@ -11,7 +11,7 @@ export function useDailyPressure(range: DateRange): DailyValue[] {
   const samples = useRecords('weatherSamples', range);
   return useMemo(
     () =>
-      listLocalPressureDays(listObservations(samples)).map(({ date, meanHpa }) => ({
+      listPressureDays(listObservations(samples)).map(({ date, meanHpa }) => ({
         date,
         value: meanHpa,
       })),

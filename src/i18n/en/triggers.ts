@@ -67,7 +67,7 @@ export const triggers = {
   },
   method: {
     title: 'How this works',
-    subtitle: 'What’s compared, and what the labels mean',
+    subtitle: 'The method and its labels',
     comparison:
       'Stillpoint counts how often an episode began in the two days after, say, a high-salt day, and compares that with your other days. Days you didn’t log are left out.',
     sameDay:

@@ -59,7 +59,9 @@ export const weather = {
     denied:
       'Location is off for Stillpoint. You can allow it in your phone’s settings. Approximate location is enough.',
     unavailable:
-      'Stillpoint couldn’t get a reading. Check that location is on and, on iPhone, that Motion & Fitness is allowed. Some phones have no pressure sensor.',
+      'Stillpoint couldn’t get a reading. Check that location is on. Some phones have no pressure sensor.',
+    unavailableOnIos:
+      'Stillpoint couldn’t get a reading. Check that location is on, and that Motion & Fitness is allowed for the pressure sensor.',
     saveFailed: 'Check that your phone has free storage, then try again.',
     actionFailed: 'That didn’t open. You can allow location in your phone’s settings.',
   },
@@ -69,7 +71,8 @@ export const weather = {
       'Stillpoint reads your phone’s own pressure sensor, if it has one. Your location keeps readings from different places apart.',
     coarse: 'Saved only to about 10 km (6 miles)',
     foregroundOnly: 'Only while the app is open',
-    sensorPrompt: 'iPhone also asks for Motion & Fitness, for the sensor',
+    motionPrompt: 'The sensor also needs Motion & Fitness access, which is asked for later',
+    changeable: 'Change it any time in your phone’s settings',
   },
   checking: 'Checking the pressure…',
   turnOnLocation: 'Turn on location',

@@ -9,7 +9,7 @@ export function TriggersPane() {
   if (useTierLimits().canViewTriggers) return <TriggerResultsLoader />;
   return (
     <LockCard
-      icon="git-compare"
+      icon="search"
       title={getText('triggers.lock.title')}
       message={getText('triggers.lock.message', { days: MIN_FACTOR_DAYS, episodes: MIN_EPISODES })}
     />

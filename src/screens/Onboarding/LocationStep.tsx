@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { Card } from '~/components/Card';
 import { CardHeader } from '~/components/CardHeader';
 import type { WeatherReadout } from '~/features/weather/buildWeatherReadout';
@@ -49,7 +51,11 @@ export function LocationStep(stepProps: StepProps) {
       assurances={[
         getText('weather.onboarding.coarse'),
         getText('weather.onboarding.foregroundOnly'),
-        getText('weather.onboarding.sensorPrompt'),
+        getText(
+          Platform.OS === 'ios'
+            ? 'weather.onboarding.motionPrompt'
+            : 'weather.onboarding.changeable',
+        ),
       ]}
       allowIcon="location"
       allowLabel={getText('weather.turnOnLocation')}

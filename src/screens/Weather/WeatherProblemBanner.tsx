@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { Banner } from '~/components/Banner';
 import { refreshWeather, requestLocationPermission } from '~/features/weather/refreshWeather';
 import { useWeatherState } from '~/features/weather/useWeatherState';
@@ -5,6 +7,12 @@ import { isLocationOff } from '~/features/weather/weatherState';
 import { useRuntime } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
 import { showNotice } from '~/state/runtime';
+
+const FAILURE_MESSAGES = {
+  unavailable:
+    Platform.OS === 'ios' ? 'weather.problems.unavailableOnIos' : 'weather.problems.unavailable',
+  saveFailed: 'weather.problems.saveFailed',
+} as const;
 
 /** States why there is no current reading, with the action that resolves it. */
 export function WeatherProblemBanner() {
@@ -43,7 +51,7 @@ export function WeatherProblemBanner() {
   return (
     <Banner
       title={getText(`weather.statuses.${status}`)}
-      message={getText(`weather.problems.${status}`)}
+      message={getText(FAILURE_MESSAGES[status])}
       actions={status === 'unavailable' ? [retryAction, openSettingsAction] : [retryAction]}
     />
   );

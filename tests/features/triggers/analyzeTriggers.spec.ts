@@ -19,13 +19,13 @@ it('finds a factor that precedes every episode', () => {
   });
 });
 
-it('sorts results with evidence before those without enough data', () => {
+it('sorts by evidence, then by direction', () => {
   const { results } = analyzeTriggers(buildTriggerDiary(60), CURRENT_DATE);
 
   expect(results.slice(0, 4).map(({ factorId }) => factorId)).toEqual([
     'highSodium',
-    'moderateSodium',
     'pressureDrop',
+    'moderateSodium',
     'lowSodium',
   ]);
 });

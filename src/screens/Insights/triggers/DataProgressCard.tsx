@@ -18,7 +18,7 @@ function formatProgress(count: number, requiredCount: number): string {
 export function DataProgressCard({ dayCount, episodeCount }: DataProgress) {
   return (
     <Card>
-      <CardHeader icon="git-compare" title={getText('triggers.progress.title')} />
+      <CardHeader icon="search" title={getText('triggers.progress.title')} />
       <AppText variant="title1">{getText('triggers.notEnoughData')}</AppText>
       <Caption>
         {getText('triggers.progress.message', { days: MIN_FACTOR_DAYS, episodes: MIN_EPISODES })}
