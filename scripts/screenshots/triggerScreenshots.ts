@@ -13,7 +13,7 @@ export const triggerScreenshots: Screenshot[] = [
   {
     name: 'triggers-expanded',
     query: PAID,
-    steps: [...openTriggerResults, pressControl('No clear link'), pressControl('How this works')],
+    steps: [...openTriggerResults, pressControl('How this works'), pressControl('No clear link')],
   },
   {
     name: 'triggers-not-enough-data',

@@ -51,7 +51,11 @@ describe('triggers', () => {
   });
 
   it('shows the pressure sensitivity with the forecast', async () => {
-    await renderTriggersPane({ tier: 'pro', permission: 'granted', records: buildTriggerDiary(60) });
+    await renderTriggersPane({
+      tier: 'pro',
+      permission: 'granted',
+      records: buildTriggerDiary(60),
+    });
 
     expect(screen.getByText('Likely affects you')).toBeVisible();
     expect(screen.getByRole('img', { name: /^Pressure forecast in hPa: Today/ })).toBeVisible();

@@ -28,7 +28,8 @@ export const FACTOR_IDS = [
 ] as const;
 export type FactorId = (typeof FACTOR_IDS)[number];
 
-export type FactorRecords = Pick<DiaryRecords, 'dailyLogs' | 'earChecks' | 'weatherSamples'>;
+export const FACTOR_RECORD_TYPES = ['dailyLogs', 'earChecks', 'weatherSamples'] as const;
+export type FactorRecords = Pick<DiaryRecords, (typeof FACTOR_RECORD_TYPES)[number]>;
 
 /** Leaves out each log for which `getValue` returns null. */
 function classifyLogs<Value>(

@@ -56,6 +56,8 @@ export const triggers = {
   loading: 'Reading your diary…',
   introduction:
     'From your whole diary, %{period}. Bars show how many days were followed by an episode within 48 hours.',
+  show: 'Show',
+  hide: 'Hide',
   noLink: 'No clear link',
   pressure: { likelyAffects: 'Likely affects you', noClearEffect: 'No clear effect' },
   progress: {

@@ -1,12 +1,20 @@
 import { LockCard } from '~/components/LockCard';
 import { MIN_EPISODES, MIN_FACTOR_DAYS } from '~/domain/analyzeFactor';
 import { useTierLimits } from '~/features/entitlement/useTier';
+import { FACTOR_RECORD_TYPES } from '~/features/triggers/factors';
 import { getText } from '~/i18n/getText';
 
-import { TriggerResultsLoader } from './triggers/TriggerResultsLoader';
+import { RecordsPreloader } from './RecordsPreloader';
+import { TriggerResults } from './triggers/TriggerResults';
 
 export function TriggersPane() {
-  if (useTierLimits().canViewTriggers) return <TriggerResultsLoader />;
+  if (useTierLimits().canViewTriggers) {
+    return (
+      <RecordsPreloader types={FACTOR_RECORD_TYPES}>
+        <TriggerResults />
+      </RecordsPreloader>
+    );
+  }
   return (
     <LockCard
       icon="search"
