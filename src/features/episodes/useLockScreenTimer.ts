@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { useCallback } from 'react';
 
+import { ACTIVE_EPISODE_URL } from '~/domain/appLinks';
 import { toEpochMs } from '~/domain/instant';
 import { useForegroundEffect } from '~/hooks/useForegroundEffect';
 import { useFormatter } from '~/hooks/useFormatter';
@@ -8,7 +9,6 @@ import { useServices } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
 
 import { formatTimeOn } from './describeEpisodeTimes';
-import { ACTIVE_EPISODE_URL } from './episodeLinks';
 import { useOpenEpisode } from './useOpenEpisode';
 
 /**

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import {
+  ACTIVE_EPISODE_URL,
+  normalizeLink,
+  PRIVACY_URL,
+  START_EPISODE_URL,
+} from '~/domain/appLinks';
 import { findOpenEpisode } from '~/domain/episodes';
+import { useEpisodeControls } from '~/features/episodes/useEpisodeControls';
 import { useRuntime } from '~/hooks/useRuntime';
 
-import { ACTIVE_EPISODE_URL, normalizeLink, START_EPISODE_URL } from './episodeLinks';
-import { useEpisodeControls } from './useEpisodeControls';
-
-/** Handles the links of the widget, the quick action and the lock-screen timer. */
-export function useEpisodeLinks(): void {
+/** Handles the links of the widget, the quick action, the lock-screen timer and Health Connect. */
+export function useAppLinks(): void {
   const { diary, services } = useRuntime();
   const navigation = useNavigation();
   const { startAndOpen } = useEpisodeControls();
@@ -17,6 +21,7 @@ export function useEpisodeLinks(): void {
       services.linkSource.subscribeToLinks((url) => {
         const link = normalizeLink(url);
         if (link === START_EPISODE_URL) startAndOpen();
+        if (link === PRIVACY_URL) navigation.navigate('Privacy');
         if (link === ACTIVE_EPISODE_URL && findOpenEpisode(diary.listRecords('episodes'))) {
           navigation.navigate('ActiveEpisode', {});
         }
