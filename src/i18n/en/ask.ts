@@ -24,6 +24,7 @@ export const ask = {
     notCounted: 'This didn’t use a free question.',
   },
   pastAnswers: 'Past answers',
+  askedOn: 'Asked %{date}',
   empty: {
     title: 'No questions yet',
     message: 'Ask about episodes, ear checks, sleep, salt or doses. Your answers stay here.',

@@ -9,6 +9,8 @@ import type { CalendarDate } from '~/domain/calendarDate';
 import { getInstantDate } from '~/domain/instant';
 import type { Question } from '~/domain/records/question';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useScreenLayout } from '~/hooks/useScreenLayout';
+import { getText } from '~/i18n/getText';
 import { SPACING } from '~/theme/metrics';
 
 interface Props {
@@ -18,15 +20,17 @@ interface Props {
 
 export function AnswerCard({ question: { text, askedAt, headline, answer }, currentDate }: Props) {
   const { formatRecentDate } = useFormatter();
+  const { isStacked } = useScreenLayout();
   const askedDate = getInstantDate(askedAt);
   const isUnitOutdated = headline?.isUnitRelative && askedDate !== currentDate;
+  const date = formatRecentDate(askedDate, currentDate);
   return (
     <Card style={styles.card}>
       <Row align="baseline" canStack>
         <AppText role="heading" variant="headline" style={styles.question}>
           {text}
         </AppText>
-        <Caption style={styles.date}>{formatRecentDate(askedDate, currentDate)}</Caption>
+        <Caption style={styles.date}>{isStacked ? getText('ask.askedOn', { date }) : date}</Caption>
       </Row>
       {headline && (
         <Metric

@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 
 import { IconButton } from '~/components/IconButton';
 import { Row } from '~/components/Row';
+import { useScreenLayout } from '~/hooks/useScreenLayout';
 import { getText } from '~/i18n/getText';
 import { createThemedStyles, useAppTheme } from '~/theme/appTheme';
 import { RADII, SIZES, SPACING } from '~/theme/metrics';
@@ -16,9 +17,13 @@ interface Props {
 export function QuestionField({ value, onChangeText, onSubmit }: Props) {
   const styles = useStyles();
   const { palette, dark } = useAppTheme();
+  const { isStacked } = useScreenLayout();
   return (
     <Row style={styles.field}>
       <TextInput
+        // Very large text fits only a word or two on a line.
+        multiline={isStacked}
+        submitBehavior="blurAndSubmit"
         accessibilityLabel={getText('ask.field')}
         placeholder={getText('ask.placeholder')}
         placeholderTextColor={palette.onSurfaceVariant}
@@ -44,7 +49,7 @@ const useStyles = createThemedStyles((palette) => ({
   field: {
     padding: SPACING.xs - 2,
     paddingLeft: SPACING.lg,
-    borderRadius: RADII.full,
+    borderRadius: RADII.card + SPACING.xs,
     borderWidth: 1.5,
     borderColor: palette.outline,
     backgroundColor: palette.surface,

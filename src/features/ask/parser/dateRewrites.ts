@@ -59,7 +59,12 @@ export const DATE_PHRASE_REWRITES: Rewrite[] = [
   [/\bsince (\d+ \w+) ago\b/, 'past $1'],
   [/\b(week|month|year) (?:on|over) \1\b/g, 'this $1 vs last $1'],
   // This month than last
-  [new RegExp(`\\bthis ${UNIT} (?:\\w+ ){0,3}${LINK} last$`), '$& $1'],
+  [
+    new RegExp(
+      `\\bthis ${UNIT} (?:\\w+ ){0,3}${LINK} last\\b(?! (?:\\d|day|night|week|month|quarter|year|time|${MONTH}|\\w+day))`,
+    ),
+    '$& $1',
+  ],
   [new RegExp(`\\blast ${UNIT} ${LINK} this$`), '$& $1'],
   // The past 30 days against the 30 before
   [/\b(\d+) (days|weeks|months) (.+) the \1 before\b/, '$1 $2 $3 $1 $2 before'],

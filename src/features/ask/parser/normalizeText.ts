@@ -27,8 +27,9 @@ const CHARACTER_REWRITES: Rewrite[] = [
 const PHRASE_REWRITES: Rewrite[] = [
   // These words mean nothing only at the start: compare "Is my sleep ok?".
   [/^(?:ok|okay|right|well|and|i forget) /, ''],
-  [/^i (?:need|want) (?=my|the)/, ''],
+  [/^(?:i )?(?:need|want) (?=my|the)/, ''],
   [/\bhow (?:may|man)\b(?! i\b)/, 'how many'],
+  [/\bhow much (?=attacks|episodes|doses|times|pills|tablets)/, 'how many '],
   [/\bpressure (.+) in my ears?\b/, 'fullness $1'],
   // How long have I been attack free?
   [/\b(?:have i (?:been|gone) |am i )?(\w+) free(?: for| now| am i| have i been)?$/, 'since $1'],

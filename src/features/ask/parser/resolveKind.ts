@@ -11,7 +11,10 @@ function resolveEventKind(subject: Subject, hasAny: HasAny): QueryKind | null {
 }
 
 function resolveMeasuredKind(subject: Subject, hasAny: HasAny): QueryKind | null {
-  if (hasAny('average', ...INTERVALS)) return 'average';
+  if (hasAny('average')) return 'average';
+  // "How much water a day?" without "I" or a period may be a request for advice.
+  const isAboutDiary = hasAny('self', 'period', 'wholeDiary', 'rating') || subject === 'duration';
+  if (hasAny(...INTERVALS)) return isAboutDiary || !hasAny('amount', 'count') ? 'average' : null;
   if (hasAny('frequency', 'days', 'total')) return 'count';
   const asksTotalTime = hasAny('timeSpent') || !hasAny('howLong', 'duration');
   if (subject === 'duration' && asksTotalTime) return 'count';
@@ -23,8 +26,6 @@ function resolveMeasuredKind(subject: Subject, hasAny: HasAny): QueryKind | null
   }
   if (hasAny('period', 'wholeDiary')) return 'average';
   const asksValue = hasAny('amount', 'count', 'duration', 'howLong', 'loudness', ...RATING_CUES);
-  // "How much water?" without "I" or a period may be a request for advice.
-  const isAboutDiary = hasAny('self', 'rating') || subject === 'duration';
   return asksValue && isAboutDiary ? 'average' : null;
 }
 

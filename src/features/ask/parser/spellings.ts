@@ -10,7 +10,8 @@ export const WORD_REPLACEMENTS = `how: hw hoe; many: mny meny mani; much: mch mu
   nausea: nausia nauzea; caffeine: cafine; january: jan; february: feb; march: mar; april: apr;
   june: jun; july: jul; august: aug; september: sep sept; october: oct; november: nov;
   december: dec; monday: mon; tuesday: tue tues; wednesday: wed weds; thursday: thu thur thurs;
-  friday: fri; christmas: xmas; 1: one; 2: two couple; 3: three; 4: four; 5: five; 6: six; 7: seven;
+  friday: fri;
+  water: h20; christmas: xmas; 1: one; 2: two couple; 3: three; 4: four; 5: five; 6: six; 7: seven;
   8: eight; 9: nine; 10: ten; 11: eleven; 12: twelve; 13: thirteen; 14: fourteen; 15: fifteen;
   16: sixteen; 17: seventeen; 18: eighteen; 19: nineteen; 20: twenty; 30: thirty; 40: forty;
   50: fifty; 60: sixty; 70: seventy; 80: eighty; 90: ninety; 100: hundred; 1st: first; 2nd: second;
@@ -23,7 +24,8 @@ export const HARD_WORDS = `episodes episode vertigo tinnitus dizziness nauseous 
   january february september november december wednesday`;
 
 /** Real words that resemble a word of the vocabulary, and must never be corrected to it. */
-export const PROTECTED_WORDS = `aura black bring boat butter batter dairy dare dawn dirt doze fall
+export const PROTECTED_WORDS = `lots race store
+  aura black bring boat butter batter dairy dare dawn dirt doze fall
   fell flood fuel heating hell least list lung mess must moan nose noisy post pull rise roam sale
   scare scared shit shot sore spill steak stuck stuffed talk table them thin though trend trends
   visiting waiter wall while wont word worst`;
