@@ -23,17 +23,17 @@ export const healthScreenshots: Screenshot[] = [
   {
     name: 'health-locked',
     query: 'scenario=typical-year',
-    steps: [...connectHealth, pressControl('Year', 'radio')],
+    steps: [...connectHealth, pressControl('One year', 'radio')],
   },
   {
     name: 'health-year',
     query: 'scenario=paid',
-    steps: [...connectHealth, pressControl('Year', 'radio')],
+    steps: [...connectHealth, pressControl('One year', 'radio')],
   },
   {
     name: 'health-all',
     query: 'scenario=ten-years',
-    steps: [...openHealth, pressControl('All', 'radio'), waitForText('steps average')],
+    steps: [...openHealth, pressControl('All time', 'radio'), waitForText('steps average')],
   },
   { name: 'health-empty', query: 'scenario=empty&permission=denied', steps: connectHealth },
   {
@@ -57,7 +57,7 @@ export const healthScreenshots: Screenshot[] = [
   {
     name: 'health-prefill',
     query: 'scenario=empty',
-    steps: [...connectHealth, pressControl('More'), openTab('Today'), pressControl(/^Daily log/)],
+    steps: [...connectHealth, pressControl(/More/), openTab('Today'), pressControl(/^Daily log/)],
   },
   { name: 'health-onboarding', query: 'scenario=first-run', steps: [pressControl('I understand')] },
   { name: 'articles', query: 'scenario=empty', steps: openArticles },

@@ -182,7 +182,7 @@ describe('the Health screen', () => {
     await renderApp({ records: { healthSamples: [buildHealthSample({ date: '2026-12-01' })] } });
     await openFromMore('Health data');
 
-    await pressControl('Year, Stillpoint Pro', 'radio');
+    await pressControl('90 days, with Stillpoint Pro', 'radio');
 
     expect(screen.getByText('Your full health history')).toBeOnTheScreen();
     expect(screen.queryByRole('heading', { name: 'Steps' })).toBeNull();
@@ -193,7 +193,7 @@ describe('the Health screen', () => {
     await renderApp({ tier: 'pro', records: { healthSamples } });
     await openFromMore('Health data');
 
-    await pressControl('All', 'radio');
+    await pressControl('All time', 'radio');
 
     expect(screen.getByLabelText(/^Steps, Dec 1, 2024 .*5,000 steps/)).toBeOnTheScreen();
   });

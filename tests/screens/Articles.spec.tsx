@@ -25,6 +25,14 @@ it('shows the text of an article', async () => {
   expect(screen.getByText('The evidence is weak')).toBeOnTheScreen();
 });
 
+it('illustrates the hearing article with an audiogram that is marked as an example', async () => {
+  await openArticles();
+
+  await pressControl('Reading a hearing test');
+
+  expect(screen.getByText('A made-up example')).toBeOnTheScreen();
+});
+
 it('opens a source in the browser', async () => {
   const device = await openArticles();
   const [citation] = ARTICLES.salt.citations;

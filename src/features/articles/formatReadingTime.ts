@@ -14,6 +14,8 @@ function listBlockTexts(block: ArticleBlock): string[] {
     case 'evidence':
     case 'urgent':
       return [block.title, block.text];
+    case 'audiogram':
+      return [block.title, block.caption];
     case 'table':
       return [block.title, ...block.rows.flat()];
   }

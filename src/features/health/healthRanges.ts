@@ -1,30 +1,29 @@
-import { getTrailingRange, type CalendarDate, type DateRange } from '~/domain/calendarDate';
+import { getTrailingRange, type CalendarDate } from '~/domain/calendarDate';
 import { getIdDate } from '~/domain/records/recordTypes';
 import type { DiaryStore } from '~/state/diaryStore';
 
-export const HEALTH_RANGE_DAYS = { week: 7, month: 30, year: 365, all: Infinity };
+export const DEFAULT_DAY_COUNT = 30;
 
-export type HealthRangeName = keyof typeof HEALTH_RANGE_DAYS;
-
-export const HEALTH_RANGE_NAMES = Object.keys(HEALTH_RANGE_DAYS) as HealthRangeName[];
-
-/** `all` starts at the oldest sample, and is never shorter than `month`. */
-export function getHealthRange(
+/**
+ * Returns the first date of the `dayCount` days through `currentDate`. `Infinity` starts at the
+ * oldest sample, and spans at least `DEFAULT_DAY_COUNT`.
+ */
+export function getHealthRangeStart(
   diary: DiaryStore,
-  rangeName: HealthRangeName,
+  dayCount: number,
   currentDate: CalendarDate,
-): DateRange {
-  if (rangeName !== 'all') return getTrailingRange(currentDate, HEALTH_RANGE_DAYS[rangeName]);
-  const monthRange = getTrailingRange(currentDate, HEALTH_RANGE_DAYS.month);
+): CalendarDate {
+  if (Number.isFinite(dayCount)) return getTrailingRange(currentDate, dayCount).from;
+  const defaultStart = getTrailingRange(currentDate, DEFAULT_DAY_COUNT).from;
   const oldestDate = getIdDate(diary.listRecords('healthSamples')[0]?.id ?? currentDate);
-  return oldestDate < monthRange.from ? { from: oldestDate, to: currentDate } : monthRange;
+  return oldestDate < defaultStart ? oldestDate : defaultStart;
 }
 
-/** Checks the last month first, which avoids listing the ids of every year. */
+/** Checks the default range first, which avoids listing the ids of every year. */
 export function hasHealthSamples(diary: DiaryStore, currentDate: CalendarDate): boolean {
-  const monthRange = getHealthRange(diary, 'month', currentDate);
+  const defaultRange = getTrailingRange(currentDate, DEFAULT_DAY_COUNT);
   return (
-    diary.listRecords('healthSamples', monthRange).length > 0 ||
+    diary.listRecords('healthSamples', defaultRange).length > 0 ||
     diary.listIds('healthSamples').length > 0
   );
 }

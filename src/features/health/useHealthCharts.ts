@@ -6,12 +6,12 @@ import { useDiarySelector, useRecords } from '~/hooks/useDiary';
 import { useServices } from '~/hooks/useRuntime';
 
 import { buildHealthSeries } from './buildHealthSeries';
-import { getHealthRange, type HealthRangeName } from './healthRanges';
+import { getHealthRangeStart } from './healthRanges';
 
-export function useHealthCharts(rangeName: HealthRangeName) {
+export function useHealthCharts(dayCount: number) {
   const { store } = useServices().healthSource;
   const currentDate = useCurrentDate();
-  const from = useDiarySelector((diary) => getHealthRange(diary, rangeName, currentDate).from);
+  const from = useDiarySelector((diary) => getHealthRangeStart(diary, dayCount, currentDate));
   const range = useMemo(() => ({ from, to: currentDate }), [from, currentDate]);
   const samples = useRecords('healthSamples', range);
   const episodes = useRecords('episodes');

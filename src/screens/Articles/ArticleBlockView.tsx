@@ -7,6 +7,7 @@ import { SPACING } from '~/theme/metrics';
 
 import { ArticleList } from './ArticleList';
 import { ArticleTable } from './ArticleTable';
+import { ExampleAudiogram } from './ExampleAudiogram';
 
 export function ArticleBlockView({ block }: { block: ArticleBlock }) {
   switch (block.kind) {
@@ -29,6 +30,8 @@ export function ArticleBlockView({ block }: { block: ArticleBlock }) {
       return <Banner tone="primary" icon="flask" title={block.title} message={block.text} />;
     case 'urgent':
       return <Banner title={block.title} message={block.text} />;
+    case 'audiogram':
+      return <ExampleAudiogram title={block.title} caption={block.caption} />;
     case 'table':
       return <ArticleTable title={block.title} rows={block.rows} />;
   }

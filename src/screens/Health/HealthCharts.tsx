@@ -1,15 +1,14 @@
 import { EmptyRow } from '~/components/EmptyRow';
 import { TwoColumns } from '~/components/TwoColumns';
 import { HEALTH_TYPES } from '~/domain/records/healthSample';
-import type { HealthRangeName } from '~/features/health/healthRanges';
 import { useHealthCharts } from '~/features/health/useHealthCharts';
-import { getText, joinParts } from '~/i18n/getText';
+import { getText } from '~/i18n/getText';
 
 import { HealthChartCard } from './HealthChartCard';
 
 /** A chart for each type with values, and one row that names the types without. */
-export function HealthCharts({ rangeName }: { rangeName: HealthRangeName }) {
-  const { seriesList, ...chartProps } = useHealthCharts(rangeName);
+export function HealthCharts({ dayCount }: { dayCount: number }) {
+  const { seriesList, ...chartProps } = useHealthCharts(dayCount);
   const emptyRowProps = { icon: 'heart-outline', title: getText('health.missingTitle') } as const;
   if (seriesList.length === 0) {
     return <EmptyRow {...emptyRowProps} message={getText('health.missingAll')} />;
@@ -29,7 +28,7 @@ export function HealthCharts({ rangeName }: { rangeName: HealthRangeName }) {
         <>
           {cards.slice(splitIndex)}
           {missingLabels.length > 0 && (
-            <EmptyRow {...emptyRowProps} message={joinParts(...missingLabels)} />
+            <EmptyRow {...emptyRowProps} message={missingLabels.join(', ')} />
           )}
         </>
       }

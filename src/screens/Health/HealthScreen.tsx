@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyRow } from '~/components/EmptyRow';
 import { Screen } from '~/components/Screen';
 import { hasHealthSamples } from '~/features/health/healthRanges';
 import { HealthStatusBanner } from '~/features/health/HealthStatusBanner';
@@ -10,6 +13,7 @@ import { ConnectCard } from './ConnectCard';
 import { HealthHistory } from './HealthHistory';
 
 export function HealthScreen() {
+  const { navigate } = useNavigation();
   const status = useHealthStatus();
   const currentDate = useCurrentDate();
   const hasSamples = useDiarySelector((diary) => hasHealthSamples(diary, currentDate));
@@ -21,7 +25,16 @@ export function HealthScreen() {
       isWide={hasSamples}
     >
       {status === 'off' && !hasSamples ? <ConnectCard /> : <HealthStatusBanner status={status} />}
-      {hasSamples && <HealthHistory />}
+      {hasSamples ? (
+        <HealthHistory />
+      ) : (
+        <EmptyRow
+          icon="create-outline"
+          title={getText('health.manualEntry.title')}
+          message={getText('health.manualEntry.message')}
+          onPress={() => navigate('DailyLog', {})}
+        />
+      )}
     </Screen>
   );
 }

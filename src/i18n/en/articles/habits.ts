@@ -6,7 +6,7 @@ export const habits: ArticleContent = {
   summary: 'Which everyday habits have evidence behind them.',
   keyPoints: [
     'Cutting caffeine and alcohol is common advice, but unproven.',
-    'Stress is linked with attacks, in both directions.',
+    'Stress is linked with attacks, but may not be their cause.',
     'Log good days too, or there is nothing to compare with.',
   ],
   blocks: [
@@ -17,12 +17,12 @@ export const habits: ArticleContent = {
     { kind: 'heading', text: 'Caffeine and alcohol' },
     {
       kind: 'paragraph',
-      text: 'People with Ménière’s disease are widely advised to cut down on both. Yet a 2018 Cochrane review found no randomised trial of that advice that met its standards. Nobody can say from trials how much is too much, or whether cutting down helps.',
+      text: 'People with Ménière’s disease are widely advised to cut down on both. Yet a 2018 Cochrane review found no randomised trial of that advice that met its standards. So it couldn’t say whether cutting down helps.',
     },
     { kind: 'heading', text: 'Stress' },
     {
       kind: 'paragraph',
-      text: 'In a study published in 2018, 695 people recorded their stress and symptoms each day in a phone app. Attacks were more likely, and symptoms worse, when stress was higher. Stress was raised the day before an attack, and also the day after.',
+      text: 'In a study published in 2018, 695 people recorded their stress and symptoms each day in a phone app. Attacks were more likely, and symptoms worse, when stress was higher. The link also held for stress on the day before an attack, and on the day after.',
     },
     {
       kind: 'evidence',
@@ -32,7 +32,7 @@ export const habits: ArticleContent = {
     { kind: 'heading', text: 'Sleep' },
     {
       kind: 'paragraph',
-      text: 'A later Cochrane review looked at lifestyle and diet changes of every kind. It found just two studies, and couldn’t tell whether any change helps. So treat short sleep as a question to ask of your own diary, not as a known trigger.',
+      text: 'Another Cochrane review looked more widely at lifestyle and diet changes. It found just two studies, and couldn’t tell whether any change helps. So treat short sleep as a question to ask of your own diary, not as a known trigger.',
     },
     { kind: 'heading', text: 'Finding out for yourself' },
     {
@@ -46,7 +46,7 @@ export const habits: ArticleContent = {
     },
     {
       kind: 'paragraph',
-      text: 'Attacks come in clusters and then ease by themselves, so whatever you try in a bad month can seem to work. That is why Stillpoint waits for at least 30 logged days and 5 episodes before it compares anything.',
+      text: 'Attacks can come in clusters, so whatever you try in a bad month can seem to work. That is why Stillpoint waits for at least 30 logged days and 5 episodes before it compares anything.',
     },
   ],
   citations: [CITATIONS.cochraneDiet, CITATIONS.stress, CITATIONS.cochraneLifestyle, CITATIONS.nhs],

@@ -24,6 +24,12 @@ export const hearingTest: ArticleContent = {
       text: 'Loudness runs downwards, in decibels (dB). Very quiet sounds, around 0 dB, are at the top. The further down a mark sits, the louder the sound had to be before you heard it.',
     },
     {
+      kind: 'audiogram',
+      title: 'A made-up example',
+      caption:
+        'The right ear (circles) hears quiet sounds at every pitch. The left ear (crosses) needs low pitches to be much louder.',
+    },
+    {
       kind: 'table',
       title: 'The symbols',
       rows: [

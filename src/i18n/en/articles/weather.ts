@@ -34,7 +34,7 @@ export const weather: ArticleContent = {
     { kind: 'heading', text: 'Changing pressure' },
     {
       kind: 'paragraph',
-      text: 'A German study from 2016 followed 56 people for about nine months. It found a small link between attacks and how much the pressure had changed over the previous 24 hours. It found none with temperature, the season or the day of the week.',
+      text: 'A German study from 2016 followed 56 people for about nine months. It found a link between attacks and how much the pressure had changed over the previous 24 hours. It found none with temperature, the season or the day of the week.',
     },
     {
       kind: 'evidence',
