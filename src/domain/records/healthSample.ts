@@ -16,7 +16,7 @@ export const HEALTH_TYPES = [
 ] as const;
 export type HealthType = (typeof HEALTH_TYPES)[number];
 
-export const HEALTH_STORES = ['healthKit', 'healthConnect'] as const;
+const HEALTH_STORES = ['healthKit', 'healthConnect'] as const;
 export type HealthStore = (typeof HEALTH_STORES)[number];
 
 /** One day's value of one type from one health store. The id is `<date>_<type>_<store>`. */

@@ -1,4 +1,4 @@
-import { groupBy, partition, uniqBy } from 'es-toolkit/array';
+import { difference, groupBy, partition, uniqBy, without } from 'es-toolkit/array';
 
 import { isPlausibleValue } from '~/domain/health/healthValues';
 import type { DailyValue } from '~/domain/periods';
@@ -42,4 +42,17 @@ export function buildHealthSeries(
       .map(({ id, value }) => ({ date: getIdDate(id), value }));
     return { type, store, values: uniqBy(values, ({ date }) => date) };
   });
+}
+
+/** Returns the types that `deviceStore` offers and `seriesList` lacks. */
+export function listMissingTypes(
+  seriesList: readonly HealthSeries[],
+  deviceStore: HealthStore,
+): HealthType[] {
+  const offeredTypes =
+    deviceStore === 'healthConnect' ? without(HEALTH_TYPES, 'noise') : HEALTH_TYPES;
+  return difference(
+    offeredTypes,
+    seriesList.map(({ type }) => type),
+  );
 }

@@ -1,7 +1,12 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { attemptAsync } from 'es-toolkit/util';
 
-import { addCalendarDays, getTrailingRange, type DateRange } from '~/domain/calendarDate';
+import {
+  addCalendarDays,
+  getTrailingRange,
+  type CalendarDate,
+  type DateRange,
+} from '~/domain/calendarDate';
 import { TIER_LIMITS } from '~/domain/entitlement';
 import type { HealthType } from '~/domain/records/healthSample';
 import { getTierLimits } from '~/features/entitlement/tier';
@@ -61,17 +66,13 @@ async function importRange(context: ImportContext, range: DateRange): Promise<Ra
  * import is reached. It returns whether it finished.
  */
 async function importHistory(context: ImportContext, recentRange: DateRange): Promise<boolean> {
-  const { diary } = context.runtime;
-  const previousImportDate = diary.getDeviceValue(historyImportDateValue);
+  const previousImportDate = context.runtime.diary.getDeviceValue(historyImportDateValue);
   let range = recentRange;
   while (previousImportDate === null || range.from > previousImportDate) {
     range = getTrailingRange(addCalendarDays(range.from, -1), HISTORY_BATCH_DAYS);
     const status = await importRange(context, range);
     if (status === 'readFailed') return false;
     if (status === 'empty') break;
-  }
-  if (context.isCurrent() && previousImportDate !== recentRange.to) {
-    diary.setDeviceValue(historyImportDateValue, recentRange.to);
   }
   return true;
 }
@@ -80,6 +81,11 @@ async function checkAccess(source: HealthSource): Promise<readonly HealthType[] 
   if (!(await source.isAvailable())) return 'unavailable';
   const types = await source.listReadableTypes();
   return types.length > 0 ? types : 'denied';
+}
+
+function saveHistoryImportDate({ diary }: Runtime, date: CalendarDate): void {
+  if (diary.getDeviceValue(historyImportDateValue) === date) return;
+  diary.setDeviceValue(historyImportDateValue, date);
 }
 
 /** Rejects only when a write fails. */
@@ -93,7 +99,10 @@ async function runImport(runtime: Runtime, isCurrent: () => boolean): Promise<Im
   const status = await importRange(context, recentRange);
   const hasFullHistory = getTierLimits(runtime).maxHealthHistoryDays > RECENT_DAYS;
   if (status === 'readFailed' || !hasFullHistory) return status;
-  return (await importHistory(context, recentRange)) ? status : 'historyFailed';
+  if (!(await importHistory(context, recentRange))) return 'historyFailed';
+  // `empty` can be a hidden denial, and the history must be read once access is granted.
+  if (status === 'connected' && isCurrent()) saveHistoryImportDate(runtime, recentRange.to);
+  return status;
 }
 
 /** Copies daily values from the health store. It never prompts and never rejects. */

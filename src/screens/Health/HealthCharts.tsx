@@ -1,13 +1,15 @@
 import { EmptyRow } from '~/components/EmptyRow';
 import { TwoColumns } from '~/components/TwoColumns';
-import { HEALTH_TYPES } from '~/domain/records/healthSample';
+import { listMissingTypes } from '~/features/health/buildHealthSeries';
 import { useHealthCharts } from '~/features/health/useHealthCharts';
+import { useServices } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
 
 import { HealthChartCard } from './HealthChartCard';
 
 /** A chart for each type with values, and one row that names the types without. */
 export function HealthCharts({ dayCount }: { dayCount: number }) {
+  const { store } = useServices().healthSource;
   const { seriesList, ...chartProps } = useHealthCharts(dayCount);
   const emptyRowProps = { icon: 'heart-outline', title: getText('health.missingTitle') } as const;
   if (seriesList.length === 0) {
@@ -18,9 +20,9 @@ export function HealthCharts({ dayCount }: { dayCount: number }) {
     <HealthChartCard key={series.type} series={series} {...chartProps} />
   ));
   const splitIndex = Math.ceil(cards.length / 2);
-  const missingLabels = HEALTH_TYPES.filter(
-    (type) => !seriesList.some((series) => series.type === type),
-  ).map((type) => getText(`health.types.${type}`));
+  const missingLabels = listMissingTypes(seriesList, store).map((type) =>
+    getText(`health.types.${type}`),
+  );
   return (
     <TwoColumns
       first={cards.slice(0, splitIndex)}

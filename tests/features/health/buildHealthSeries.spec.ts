@@ -1,4 +1,4 @@
-import { buildHealthSeries } from '~/features/health/buildHealthSeries';
+import { buildHealthSeries, listMissingTypes } from '~/features/health/buildHealthSeries';
 
 import { buildHealthSample } from '../../support/healthData';
 
@@ -36,5 +36,21 @@ describe('buildHealthSeries', () => {
     const samples = [buildHealthSample({ type: 'heartRate', value: 900 })];
 
     expect(buildHealthSeries(samples, 'healthKit')).toEqual([]);
+  });
+});
+
+describe('listMissingTypes', () => {
+  it('omits the types with values, and noise on Health Connect', () => {
+    const seriesList = buildHealthSeries([buildHealthSample({ type: 'steps' })], 'healthConnect');
+
+    expect(listMissingTypes(seriesList, 'healthConnect')).toEqual([
+      'sleep',
+      'heartRate',
+      'hrv',
+      'bpSys',
+      'bpDia',
+      'sodium',
+      'caffeine',
+    ]);
   });
 });

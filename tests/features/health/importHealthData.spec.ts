@@ -228,7 +228,7 @@ describe('the history import', () => {
   });
 
   it('is not repeated once it has finished', async () => {
-    const runtime = createHealthRuntime(OLD_STEPS, { tier: 'pro' });
+    const runtime = createHealthRuntime([...OLD_STEPS, STEPS], { tier: 'pro' });
     await importHealthData(runtime);
     const readDailyValues = jest.spyOn(runtime.services.healthSource, 'readDailyValues');
 
@@ -237,6 +237,16 @@ describe('the history import', () => {
     expect(readDailyValues.mock.calls.filter(([type]) => type === 'steps')).toEqual([
       ['steps', { from: '2027-02-16', to: '2027-03-17' }],
     ]);
+  });
+
+  it('runs again once a hidden denial is lifted', async () => {
+    const runtime = createHealthRuntime(OLD_STEPS, { tier: 'pro', permission: 'denied' });
+    await importHealthData(runtime);
+    runtime.services.healthSource.setPermission('granted');
+
+    await importHealthData(runtime);
+
+    expect(listStoredValues(runtime)).toEqual(OLD_STEPS);
   });
 
   it('fills the gap after the app stayed closed for 90 days', async () => {

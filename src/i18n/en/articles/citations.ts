@@ -3,7 +3,7 @@ import type { Citation } from '../../ArticleContent';
 export const CITATIONS = {
   audiogramSymbols: {
     title: 'The audiogram and its symbols',
-    publisher: 'audiology.medlogicai.org',
+    publisher: 'medlogicai.org',
     url: 'https://audiology.medlogicai.org/audiometry/audiogram/',
   },
   audiologyGuide: {
@@ -132,7 +132,7 @@ export const CITATIONS = {
     url: 'https://menieresandme.blog/2019/08/30/the-weather-and-menieres-disease-a-longitudinal-analysis-in-the-uk/',
   },
   whoSalt: {
-    title: 'Current recommendations on salt',
+    title: 'Current advice on salt',
     publisher: 'WHO Collaborating Centre on salt reduction',
     url: 'https://whoccsaltreduction.org/current-recommendations',
   },
