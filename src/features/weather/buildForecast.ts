@@ -38,7 +38,7 @@ interface Context {
 }
 
 function describeDrop(date: CalendarDate, dropHpa: number, { currentDate, formatter }: Context) {
-  const drop = formatHectopascals(dropHpa, formatter);
+  const drop = formatter.formatNumber(dropHpa);
   return {
     label: getText('weather.forecast.dropLabel', { drop }),
     sentence:

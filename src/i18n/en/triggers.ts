@@ -16,7 +16,7 @@ export const triggers = {
     },
   },
   associationSentence: 'Episodes %{effect} after %{days}',
-  noLinkSentence: 'No clear link with %{days}',
+  noLinkSentence: 'No clear link after %{days}',
   effects: {
     timesMoreLikely: '%{ratio}× more likely',
     percentLessLikely: '%{percent}% less likely',

@@ -32,7 +32,7 @@ it.each([
   ['moreLikely', null, 'Episodes more likely after high-salt days'],
   ['lessLikely', 0.63, 'Episodes 37% less likely after high-salt days'],
   ['lessLikely', 0, 'Episodes less likely after high-salt days'],
-  ['none', 1.1, 'No clear link with high-salt days'],
+  ['none', 1.1, 'No clear link after high-salt days'],
 ] as const)('describes %s with ratio %s', (association, ratio, sentence) => {
   expect(describeTriggerResult(buildResult({ association, ratio }), formatter).sentence).toBe(
     sentence,

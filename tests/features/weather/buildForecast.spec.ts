@@ -22,7 +22,7 @@ it('marks only drops of 5 hPa or more', () => {
   expect(forecast?.days.map(({ drop }) => drop?.sentence)).toEqual([
     'Drop of 5 hPa expected today',
     undefined,
-    'Drop of 7 hPa expected Friday',
+    'Drop of 7.1 hPa expected Friday',
   ]);
 });
 
