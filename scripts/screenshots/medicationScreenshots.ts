@@ -91,7 +91,7 @@ export const medicationScreenshots: Screenshot[] = [
     query: 'scenario=empty',
     steps: [openMeds, pressControl('Dose history')],
   },
-  { name: 'dose-edit', query: FREE, steps: [openMeds, pressControl('Betahistine · 8:00')] },
+  { name: 'dose-edit', query: FREE, steps: [openMeds, pressControl('16 mg · taken')] },
   {
     name: 'dose-add',
     query: FREE,

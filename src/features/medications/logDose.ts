@@ -12,14 +12,19 @@ function undoDose(runtime: Runtime, doseId: string): void {
   if (error) showNotice(runtime, { message: getText('common.saveFailed') });
 }
 
-/** Stores a pending `dose` as taken now or as skipped, and offers Undo. Throws on a failed write. */
-export function logDose(runtime: Runtime, dose: Dose, status: DoseStatus): void {
-  const { clock, haptics, notifier } = runtime.services;
+/** Stores a pending `dose` as taken now or as skipped. Throws on a failed write. */
+export function storeDose({ diary, services }: Runtime, dose: Dose, status: DoseStatus): void {
+  const { clock, haptics, notifier } = services;
   const takenAt = status === 'taken' ? getCurrentInstant(clock) : null;
-  runtime.diary.saveRecord('doseEvents', { ...dose, status, takenAt });
+  diary.saveRecord('doseEvents', { ...dose, status, takenAt });
   haptics.playSuccess();
   // A notification that stays visible is harmless: opening it reports the dose as logged.
   if (dose.reminderId) notifier.dismissReminder(dose.reminderId).catch(noop);
+}
+
+/** Stores `dose`, then confirms it in a notice that offers Undo. Throws on a failed write. */
+export function logDose(runtime: Runtime, dose: Dose, status: DoseStatus): void {
+  storeDose(runtime, dose, status);
   showNotice(runtime, {
     message: getText(`medications.logged.${status}`, { name: dose.name }),
     action: { label: getText('common.undo'), onPress: () => undoDose(runtime, dose.id) },

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 
 import { getTrailingRange, MS_PER_MINUTE } from '~/domain/calendarDate';
 import type { Dose } from '~/domain/doses';
-import { getInstantDate, toEpochMs, type Instant } from '~/domain/instant';
+import { compareInstants, getInstantDate, toEpochMs, type Instant } from '~/domain/instant';
 import { listActiveMedications } from '~/domain/medications';
 import type { Medication } from '~/domain/records/medication';
 import { createDatedId } from '~/domain/records/recordTypes';
@@ -13,10 +13,13 @@ import { createRecordId } from '~/state/createRecordId';
 import { showNotice, type Runtime } from '~/state/runtime';
 
 import { describeLoggedDose, formatInstantTime } from './describeDose';
-import { logDose } from './logDose';
+import { logDose, storeDose } from './logDose';
 
 /** A second press within this time is treated as accidental. */
 const REPEAT_PRESS_MS = MS_PER_MINUTE;
+
+/** The current and the previous date, since an episode can cross midnight. */
+const RECENT_DAY_COUNT = 2;
 
 /** Returns a pending dose of `medication`, or of an unnamed rescue medication if it is null. */
 export function createUnscheduledDose(medication: Medication | null, scheduledAt: Instant): Dose {
@@ -43,35 +46,42 @@ export function findLatestDose(doses: readonly Dose[]): Dose | undefined {
   return maxBy(doses, ({ scheduledAt }) => toEpochMs(scheduledAt));
 }
 
-/** Logs a dose as taken now, unless it repeats the previous press. Throws on a failed write. */
-export function logUnscheduledDose(
-  runtime: Runtime,
-  medication: Medication | null,
-  formatter: Formatter,
-): void {
-  const { clock } = runtime.services;
-  const dose = createUnscheduledDose(medication, getCurrentInstant(clock));
-  const repeatedDose = loadUnscheduledDoses(runtime, 2).find(
+/** Returns the stored dose that `dose` would repeat. */
+function findRepeatedDose(runtime: Runtime, dose: Dose): Dose | undefined {
+  return loadUnscheduledDoses(runtime, RECENT_DAY_COUNT).find(
     ({ medicationId, scheduledAt }) =>
       medicationId === dose.medicationId &&
-      Math.abs(clock.getNowMs() - toEpochMs(scheduledAt)) < REPEAT_PRESS_MS,
+      Math.abs(compareInstants(dose.scheduledAt, scheduledAt)) < REPEAT_PRESS_MS,
   );
+}
+
+/** Logs a dose as taken now, unless it repeats the previous press. Throws on a failed write. */
+export function logAsNeededDose(
+  runtime: Runtime,
+  medication: Medication,
+  formatter: Formatter,
+): void {
+  const dose = createUnscheduledDose(medication, getCurrentInstant(runtime.services.clock));
+  const repeatedDose = findRepeatedDose(runtime, dose);
   if (repeatedDose) showNotice(runtime, { message: describeLoggedDose(repeatedDose, formatter) });
   else logDose(runtime, dose, 'taken');
 }
 
-/** Logs the only as-needed medication. With none or several, it logs an unnamed dose. */
-export function logRescueDose(runtime: Runtime, formatter: Formatter): void {
-  const [first, second] = listActiveMedications(
-    runtime.diary.listRecords('medications'),
-    'asNeeded',
-  );
-  logUnscheduledDose(runtime, first && !second ? first : null, formatter);
+/**
+ * Logs the only as-needed medication, or an unnamed dose if there are none or several. It shows no
+ * notice, whose Undo would cover the End button. Throws on a failed write.
+ */
+export function logRescueDose(runtime: Runtime): void {
+  const { diary, services } = runtime;
+  const [first, second] = listActiveMedications(diary.listRecords('medications'), 'asNeeded');
+  const medication = first && !second ? first : null;
+  const dose = createUnscheduledDose(medication, getCurrentInstant(services.clock));
+  if (!findRepeatedDose(runtime, dose)) storeDose(runtime, dose, 'taken');
 }
 
 /** Describes the latest unscheduled dose of the current or the previous date. */
 export function describeLastRescueDose(runtime: Runtime, formatter: Formatter): string | null {
-  const dose = findLatestDose(loadUnscheduledDoses(runtime, 2));
+  const dose = findLatestDose(loadUnscheduledDoses(runtime, RECENT_DAY_COUNT));
   if (!dose) return null;
   const isToday = getInstantDate(dose.scheduledAt) === getCurrentDate(runtime.services.clock);
   return getText(`medications.rescue.${isToday ? 'lastToday' : 'lastYesterday'}`, {

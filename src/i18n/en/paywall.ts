@@ -32,7 +32,7 @@ export const paywall = {
   },
   restore: 'Restore purchases',
   outcomes: {
-    purchased: 'Thank you. Stillpoint Pro is ready to use.',
+    purchased: 'Thank you. Everything is unlocked and ready to use.',
     cancelled: 'You cancelled, and nothing was charged.',
     pending: 'Your purchase is waiting for approval. Pro starts once the store confirms it.',
     purchaseFailed: 'The purchase didn’t go through, and nothing changed. You can try again.',

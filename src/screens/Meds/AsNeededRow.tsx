@@ -5,7 +5,7 @@ import { Column } from '~/components/Column';
 import { ListRow } from '~/components/ListRow';
 import { Touchable } from '~/components/Touchable';
 import type { MedicationRowModel } from '~/features/medications/medicationList';
-import { logUnscheduledDose } from '~/features/medications/unscheduledDoses';
+import { logAsNeededDose } from '~/features/medications/unscheduledDoses';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useSaveAction } from '~/hooks/useSaveAction';
 import { useScreenLayout } from '~/hooks/useScreenLayout';
@@ -31,7 +31,7 @@ export function AsNeededRow({ row: { medication, detail }, onPress }: Props) {
         shape="pill"
         label={getText('medications.logDose')}
         accessibilityLabel={getText('medications.logDoseOf', { name: medication.name })}
-        onPress={() => runSave((runtime) => logUnscheduledDose(runtime, medication, formatter))}
+        onPress={() => runSave((runtime) => logAsNeededDose(runtime, medication, formatter))}
         style={isNarrow && styles.stackedButton}
       />
     </Column>

@@ -30,7 +30,9 @@ export function PurchasePanel() {
           <Banner
             tone="success"
             title={getText('paywall.subscribed.title')}
-            message={getText('paywall.subscribed.message')}
+            message={getText(
+              outcome === 'purchased' ? 'paywall.outcomes.purchased' : 'paywall.subscribed.message',
+            )}
           />
           <Button label={getText('common.continue')} onPress={navigation.goBack} />
         </>

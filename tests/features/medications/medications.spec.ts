@@ -19,7 +19,7 @@ import {
 import { loadMedicationList } from '~/features/medications/medicationList';
 import { restoreMedication, saveMedication } from '~/features/medications/saveMedication';
 import { loadTodayDoses } from '~/features/medications/todayDoses';
-import { logRescueDose } from '~/features/medications/unscheduledDoses';
+import { logAsNeededDose, logRescueDose } from '~/features/medications/unscheduledDoses';
 import { createFormatter } from '~/i18n/createFormatter';
 
 import { GB_LOCALE } from '../../../dev/fakes/createFakeServices';
@@ -187,13 +187,26 @@ describe('logDose', () => {
   });
 });
 
+describe('logAsNeededDose', () => {
+  it('answers a second press with "Already taken"', () => {
+    const medication = buildMedication({ name: 'Meclizine', kind: 'asNeeded' });
+    const runtime = createTestRuntime();
+    logAsNeededDose(runtime, medication, formatter);
+
+    logAsNeededDose(runtime, medication, formatter);
+
+    expect(runtime.diary.listRecords('doseEvents')).toHaveLength(1);
+    expect(runtime.notices.getState().notice?.message).toBe('Already taken: Meclizine at 09:41');
+  });
+});
+
 describe('logRescueDose', () => {
   const meclizine = buildMedication({ name: 'Meclizine', dose: '25 mg', kind: 'asNeeded' });
 
   it('logs the only as-needed medication', () => {
     const runtime = createTestRuntime({ records: { medications: [meclizine, buildMedication()] } });
 
-    logRescueDose(runtime, formatter);
+    logRescueDose(runtime);
 
     expect(runtime.diary.listRecords('doseEvents')).toMatchObject([
       { medicationId: meclizine.id, dose: '25 mg', takenAt: TEST_NOW },
@@ -204,7 +217,7 @@ describe('logRescueDose', () => {
     const medications = [meclizine, buildMedication({ kind: 'asNeeded' })];
     const runtime = createTestRuntime({ records: { medications } });
 
-    logRescueDose(runtime, formatter);
+    logRescueDose(runtime);
 
     expect(runtime.diary.listRecords('doseEvents')).toMatchObject([
       { medicationId: null, name: 'Rescue medicine' },
@@ -216,17 +229,17 @@ describe('logRescueDose', () => {
     [MS_PER_MINUTE, 2],
   ])('after a second press %i ms later, %i doses are stored', (delayMs, expectedCount) => {
     const runtime = createTestRuntime();
-    logRescueDose(runtime, formatter);
+    logRescueDose(runtime);
     runtime.services.clock.advanceBy(delayMs);
 
-    logRescueDose(runtime, formatter);
+    logRescueDose(runtime);
 
     expect(runtime.diary.listRecords('doseEvents')).toHaveLength(expectedCount);
   });
 
   it('shows as the last dose of the medication', () => {
     const runtime = createTestRuntime({ records: { medications: [meclizine] } });
-    logRescueDose(runtime, formatter);
+    logRescueDose(runtime);
     runtime.services.clock.setNow('2027-03-20T09:00:00+01:00');
 
     expect(loadMedicationList(runtime, formatter).asNeeded).toMatchObject([
@@ -238,7 +251,7 @@ describe('logRescueDose', () => {
 describe('dose form', () => {
   function createRuntimeWithRescueDose() {
     const runtime = createTestRuntime();
-    logRescueDose(runtime, formatter);
+    logRescueDose(runtime);
     return { runtime, doseId: runtime.diary.listRecords('doseEvents')[0]!.id };
   }
 
