@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '~/components/AppText';
 import { Caption } from '~/components/Caption';
 import { Column } from '~/components/Column';
 import { Touchable } from '~/components/Touchable';
@@ -10,6 +9,7 @@ import { SIZES, SPACING } from '~/theme/metrics';
 
 import type { DoseRowModel } from './describeDose';
 import { DoseStateIcon } from './DoseStateIcon';
+import { MedicationName } from './MedicationName';
 
 interface Props {
   row: DoseRowModel;
@@ -33,7 +33,7 @@ export function DoseRow({ row, isExpanded, onPress }: Props) {
     >
       {!isStacked && <DoseStateIcon state={state} />}
       <Column style={styles.text}>
-        <AppText variant="headline">{dose.name}</AppText>
+        <MedicationName name={dose.name} />
         {(isNarrow || !!detail) && <Caption>{joinParts(isNarrow && timeText, detail)}</Caption>}
       </Column>
       {!isNarrow && (

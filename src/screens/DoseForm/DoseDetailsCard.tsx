@@ -1,6 +1,5 @@
 import { useController, type Control } from 'react-hook-form';
 
-import { AppText } from '~/components/AppText';
 import { Caption } from '~/components/Caption';
 import { Card } from '~/components/Card';
 import { Column } from '~/components/Column';
@@ -12,6 +11,7 @@ import { DOSE_STATUSES } from '~/domain/records/doseEvent';
 import { getIdDate } from '~/domain/records/recordTypes';
 import { formatInstantTime } from '~/features/medications/describeDose';
 import type { DoseFormValues } from '~/features/medications/doseForm';
+import { MedicationName } from '~/features/medications/MedicationName';
 import { useCurrentDate } from '~/hooks/useClockValue';
 import { useFormatter } from '~/hooks/useFormatter';
 import { getText } from '~/i18n/getText';
@@ -31,9 +31,7 @@ export function DoseDetailsCard({ control, dose }: Props) {
   return (
     <Card>
       <Column gap="xxs">
-        <AppText role="heading" variant="title3" weight="bold">
-          {dose.name}
-        </AppText>
+        <MedicationName role="heading" name={dose.name} />
         <Caption>
           {isScheduled
             ? getText('medications.doseForm.scheduledFor', {
