@@ -19,16 +19,17 @@ interface Props extends SymbolStyle {
   radius?: number;
 }
 
-/** Draws all `points` as one path. A filled symbol has a rim that separates it from a line. */
+/** Draws all `points` as one path. A filled circle has a rim that separates it from a line. */
 export function ChartSymbols({ shape, color, strokeWidth, opacity, points, radius = 5 }: Props) {
   const palette = usePalette();
   if (points.length === 0) return null;
+  const rimWidth = shape === 'circle' ? radius / 5 : 0;
   return (
     <Path
       d={buildSymbolPath(shape, points, radius)}
       fill={strokeWidth ? palette.surface : palette[color]}
       stroke={strokeWidth ? palette[color] : palette.surface}
-      strokeWidth={strokeWidth ?? radius / 5}
+      strokeWidth={strokeWidth ?? rimWidth}
       strokeLinecap="round"
       opacity={opacity}
     />

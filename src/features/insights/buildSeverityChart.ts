@@ -1,6 +1,6 @@
 import type { Headline } from '~/components/charts/ChartHeadline';
+import { classifyRangeLength } from '~/components/charts/geometry/rangeLength';
 import { averageByPeriod } from '~/components/charts/geometry/timeSeriesGeometry';
-import { countDays, type DateRange } from '~/domain/calendarDate';
 import { getEpisodeDurationMs } from '~/domain/episodes';
 import { getStartDate } from '~/domain/episodeStatistics';
 import { getInstantTime } from '~/domain/instant';
@@ -17,14 +17,13 @@ export interface SeverityRating extends DailyValue {
 
 export type SeverityChart = NonNullable<ReturnType<typeof buildSeverityChart>>;
 
-const MAX_DAYS_WITH_WEEKLY_MEANS = 45;
-const MAX_DAYS_WITH_MONTHLY_MEANS = 731;
-
-function getMeanUnit(range: DateRange): 'week' | 'month' | 'year' {
-  const dayCount = countDays(range);
-  if (dayCount <= MAX_DAYS_WITH_WEEKLY_MEANS) return 'week';
-  return dayCount <= MAX_DAYS_WITH_MONTHLY_MEANS ? 'month' : 'year';
-}
+const MEAN_UNITS = {
+  week: 'week',
+  month: 'week',
+  quarter: 'month',
+  year: 'month',
+  multiYear: 'year',
+} as const;
 
 /** Returns null when none of `episodes` is rated. An unrated episode is left out of every mean. */
 export function buildSeverityChart(episodes: readonly Episode[], context: ChartContext) {
@@ -36,7 +35,7 @@ export function buildSeverityChart(episodes: readonly Episode[], context: ChartC
   const overallMean = computeMeanValue(ratings);
   if (overallMean === null) return null;
 
-  const meanUnit = getMeanUnit(context.range);
+  const meanUnit = MEAN_UNITS[classifyRangeLength(context.range)];
   const means = averageByPeriod(ratings, listPeriods(context.range, meanUnit));
   const mean = context.formatter.formatNumber(overallMean);
   const period = formatPeriod(context);

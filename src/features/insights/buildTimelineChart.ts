@@ -3,14 +3,9 @@ import { sortBy, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import type { Headline } from '~/components/charts/ChartHeadline';
+import { classifyRangeLength } from '~/components/charts/geometry/rangeLength';
 import type { PeriodMean } from '~/components/charts/geometry/timeSeriesGeometry';
-import {
-  countDays,
-  DAYS_PER_WEEK,
-  isDateInRange,
-  type CalendarDate,
-  type DateRange,
-} from '~/domain/calendarDate';
+import { isDateInRange, type CalendarDate, type DateRange } from '~/domain/calendarDate';
 import { getStartDate } from '~/domain/episodeStatistics';
 import { groupByPeriod, listPeriods } from '~/domain/periods';
 import type { DiaryRecords } from '~/domain/records/recordTypes';
@@ -22,13 +17,13 @@ export type TimelineRecords = Pick<DiaryRecords, 'episodes' | 'hearingTests' | '
 
 export type TimelineChart = ReturnType<typeof buildTimelineChart>;
 
-const MAX_DAYS_WITH_WEEKLY_BARS = 45;
-
-function getBarUnit(range: DateRange): 'day' | 'week' | 'month' {
-  const dayCount = countDays(range);
-  if (dayCount <= DAYS_PER_WEEK) return 'day';
-  return dayCount <= MAX_DAYS_WITH_WEEKLY_BARS ? 'week' : 'month';
-}
+const BAR_UNITS = {
+  week: 'day',
+  month: 'week',
+  quarter: 'month',
+  year: 'month',
+  multiYear: 'month',
+} as const;
 
 /** Returns each date in `range` on which an ear was tested. */
 export function listTestDates(
@@ -50,7 +45,7 @@ function buildCountHeadline(count: number | null, caption: string): Headline {
  */
 export function buildTimelineChart(records: TimelineRecords, context: ChartContext) {
   const { range } = context;
-  const unit = getBarUnit(range);
+  const unit = BAR_UNITS[classifyRangeLength(range)];
   const firstEpisodeDate = min(records.episodes, getStartDate);
   const series = groupByPeriod(records.episodes, listPeriods(range, unit), getStartDate).map(
     ({ period, items }): PeriodMean => ({

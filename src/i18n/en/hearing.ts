@@ -54,7 +54,6 @@ export const hearing = {
     noResponseLabel: '%{field}, no response',
     noResponseShort: 'NR',
     wordRecognition: { left: 'Left word recognition (%)', right: 'Right word recognition (%)' },
-    notesPlaceholder: 'Clinic, or how your ears felt that day',
     save: 'Save hearing test',
     delete: 'Delete hearing test',
     deleted: 'Hearing test deleted',

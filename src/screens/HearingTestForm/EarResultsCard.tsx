@@ -1,4 +1,4 @@
-import { Controller, type Control } from 'react-hook-form';
+import { Controller, type Control, type FieldPath } from 'react-hook-form';
 
 import { Card } from '~/components/Card';
 import { CardHeader } from '~/components/CardHeader';
@@ -13,6 +13,9 @@ import type {
 import { getText } from '~/i18n/getText';
 
 import { ThresholdField } from './ThresholdField';
+
+/** The empty-form and duplicate-test errors depend on every result, so each edit revalidates them. */
+const DEPENDENT_FIELDS: FieldPath<HearingTestFormInput>[] = ['ears', 'date'];
 
 interface Props {
   control: Control<HearingTestFormInput, unknown, HearingTestFormOutput>;
@@ -32,6 +35,7 @@ export function EarResultsCard({ control, ear }: Props) {
         <Controller
           key={frequencyHz}
           control={control}
+          rules={{ deps: DEPENDENT_FIELDS }}
           name={`ears.${ear}.thresholds.${index}`}
           render={({ field, fieldState }) => (
             <ThresholdField
@@ -46,6 +50,7 @@ export function EarResultsCard({ control, ear }: Props) {
       ))}
       <Controller
         control={control}
+        rules={{ deps: DEPENDENT_FIELDS }}
         name={`ears.${ear}.wordRecognitionPct`}
         render={({ field, fieldState }) => (
           <TextField

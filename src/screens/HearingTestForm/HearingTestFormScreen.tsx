@@ -88,7 +88,7 @@ export function HearingTestFormScreen({ route }: { route: { params: { date?: Cal
           <NotesCard
             value={field.value}
             onChange={field.onChange}
-            placeholder={getText('hearing.form.notesPlaceholder')}
+            placeholder={getText('hearing.form.optional')}
             error={fieldState.error?.message}
           />
         )}

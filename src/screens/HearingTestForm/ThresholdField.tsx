@@ -32,7 +32,8 @@ interface Props {
 export function ThresholdField({ earName, frequencyHz, value, onChange, error }: Props) {
   const { text, isNoResponse } = value;
   const styles = useStyles();
-  const { isStacked } = useScreenLayout();
+  const { isNarrow, isStacked } = useScreenLayout();
+  const noResponseKey = isNarrow ? 'common.missingValue' : 'hearing.noResponse';
   const frequency = getText('hearing.frequency', { value: frequencyHz });
   const label = getText('hearing.form.thresholdLabel', { ear: earName, frequency });
   return (
@@ -48,7 +49,7 @@ export function ThresholdField({ earName, frequencyHz, value, onChange, error }:
               isLabelHidden
               keyboardType={SIGNED_KEYBOARD_TYPE}
               autoCorrect={false}
-              placeholder={getText(isNoResponse ? 'hearing.noResponse' : 'hearing.decibels')}
+              placeholder={getText(isNoResponse ? noResponseKey : 'hearing.decibels')}
               value={isNoResponse ? '' : text}
               onChangeText={(newText) => onChange({ text: newText, isNoResponse: false })}
             />

@@ -4,7 +4,6 @@ import { scaleLinear } from 'd3-scale';
 import {
   addCalendarDays,
   countDays,
-  DAYS_PER_WEEK,
   listDates,
   toDayIndex,
   type CalendarDate,
@@ -12,6 +11,8 @@ import {
 } from '~/domain/calendarDate';
 import { listPeriods } from '~/domain/periods';
 import type { Formatter } from '~/i18n/createFormatter';
+
+import { classifyRangeLength } from './rangeLength';
 
 /** The edges of the plotted region, in SVG coordinates. Axis labels lie outside it. */
 export interface PlotArea {
@@ -45,8 +46,6 @@ export interface AxisLabel {
 
 export type ValueDomain = readonly [min: number, max: number];
 
-const MAX_DAYS_WITH_DATE_LABELS = 124;
-const MAX_DAYS_WITH_MONTH_LABELS = 731;
 const MIN_LABEL_WIDTH = 44;
 const VALUE_INTERVAL_COUNT = 3;
 
@@ -88,7 +87,7 @@ export function buildPeriodLabels(
   { formatDate }: Formatter,
 ): AxisLabel[] {
   const { getSpan } = createDateScale(range, area);
-  const unit = countDays(range) <= MAX_DAYS_WITH_MONTH_LABELS ? 'month' : 'year';
+  const unit = classifyRangeLength(range) === 'multiYear' ? 'year' : 'month';
   const periods = listPeriods(range, unit);
   const step = Math.ceil((periods.length * MIN_LABEL_WIDTH) / (area.right - area.left));
   return (
@@ -110,17 +109,18 @@ export function buildDateLabels(
   area: PlotArea,
   formatter: Formatter,
 ): AxisLabel[] {
-  const dayCount = countDays(range);
-  if (dayCount > MAX_DAYS_WITH_DATE_LABELS) return buildPeriodLabels(range, area, formatter);
+  const rangeLength = classifyRangeLength(range);
+  if (rangeLength === 'year' || rangeLength === 'multiYear')
+    return buildPeriodLabels(range, area, formatter);
   const { getX } = createDateScale(range, area);
-  if (dayCount <= DAYS_PER_WEEK) {
+  if (rangeLength === 'week') {
     return listDates(range).map((date) => ({
       text: formatter.formatDate(date, 'weekdayShort'),
       x: getX(date),
       anchor: 'middle',
     }));
   }
-  const middleDate = addCalendarDays(range.from, Math.floor(dayCount / 2));
+  const middleDate = addCalendarDays(range.from, Math.floor(countDays(range) / 2));
   return [
     { text: formatter.formatDate(range.from), x: area.left, anchor: 'start' },
     { text: formatter.formatDate(middleDate), x: getX(middleDate), anchor: 'middle' },

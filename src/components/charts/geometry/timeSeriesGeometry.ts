@@ -13,6 +13,7 @@ import {
   type ValueDomain,
 } from './axes';
 import { buildBarPath } from './barGeometry';
+import { classifyRangeLength } from './rangeLength';
 
 export interface PeriodMean {
   period: DateRange;
@@ -30,14 +31,17 @@ type TimeSeriesPoint = PeriodMean & HorizontalSpan & LinePoint;
 export type TimeSeriesGeometry = ReturnType<typeof buildTimeSeriesGeometry>;
 
 const MAX_POINTS_WITH_DOTS = 31;
-const MAX_DAILY_DAY_COUNT = 124;
-const MAX_WEEKLY_DAY_COUNT = 731;
+const SERIES_UNITS = {
+  week: 'day',
+  month: 'day',
+  quarter: 'day',
+  year: 'week',
+  multiYear: 'month',
+} as const;
 
 /** Returns the unit that keeps a series of up to ten years at 124 points or fewer. */
 export function getSeriesUnit(range: DateRange) {
-  const dayCount = countDays(range);
-  if (dayCount <= MAX_DAILY_DAY_COUNT) return 'day';
-  return dayCount <= MAX_WEEKLY_DAY_COUNT ? 'week' : 'month';
+  return SERIES_UNITS[classifyRangeLength(range)];
 }
 
 /**
