@@ -15,12 +15,12 @@ import { getInstantDate } from './instant';
 import { groupByPeriod, intersectRanges, listPeriods } from './periods';
 import type { Episode } from './records/episode';
 
-export interface MonthCount {
+interface MonthCount {
   month: CalendarMonth;
   count: number;
 }
 
-export interface SymptomCount {
+interface SymptomCount {
   symptom: string;
   count: number;
 }

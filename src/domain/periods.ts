@@ -15,7 +15,7 @@ import {
   type DateRange,
 } from './calendarDate';
 
-export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
+type PeriodUnit = 'day' | 'week' | 'month' | 'year';
 
 export interface DailyValue {
   date: CalendarDate;

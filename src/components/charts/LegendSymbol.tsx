@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ChartSymbols, type SymbolStyle } from './ChartSymbols';
@@ -7,8 +8,10 @@ const CENTRE = [{ x: SIZE / 2, y: SIZE / 2 }];
 
 export function LegendSymbol(symbolStyle: SymbolStyle) {
   return (
-    <Svg width={SIZE} height={SIZE} aria-hidden>
+    <Svg width={SIZE} height={SIZE} aria-hidden style={styles.symbol}>
       <ChartSymbols {...symbolStyle} points={CENTRE} />
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ symbol: { flexShrink: 0 } });

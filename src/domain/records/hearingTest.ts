@@ -11,7 +11,7 @@ export type TestedEar = (typeof TESTED_EARS)[number];
 
 export const MIN_THRESHOLD_DB = -10;
 export const MAX_THRESHOLD_DB = 120;
-export const MAX_WORD_RECOGNITION_PCT = 100;
+const MAX_WORD_RECOGNITION_PCT = 100;
 
 export const thresholdSchema = z.union([
   z.int().min(MIN_THRESHOLD_DB).max(MAX_THRESHOLD_DB),

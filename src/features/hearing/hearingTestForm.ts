@@ -22,7 +22,7 @@ import { getVisitNotes } from './describeHearing';
 type HearingTestFormSchema = ReturnType<typeof createHearingTestFormSchema>;
 export type HearingTestFormInput = z.input<HearingTestFormSchema>;
 export type HearingTestFormOutput = z.output<HearingTestFormSchema>;
-export type EarFields = z.output<typeof earFieldsSchema>;
+type EarFields = z.output<typeof earFieldsSchema>;
 
 const NO_RESPONSE_PATTERN = /^\s*(nr|no response)\s*$/i;
 

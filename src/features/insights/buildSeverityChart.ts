@@ -11,7 +11,7 @@ import { getText, joinParts } from '~/i18n/getText';
 
 import { formatPeriod, type ChartContext } from './ChartContext';
 
-export interface SeverityRating extends DailyValue {
+interface SeverityRating extends DailyValue {
   episode: Episode;
 }
 

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 
 import type { HorizontalSpan, PlotArea } from './axes';
 
-export interface Bar extends HorizontalSpan {
+interface Bar extends HorizontalSpan {
   value: number;
   /** The top of the bar. */
   y: number;
