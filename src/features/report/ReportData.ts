@@ -6,7 +6,7 @@ import type { TriggerAnalysis } from '~/features/triggers/analyzeTriggers';
 import type { Formatter } from '~/i18n/createFormatter';
 
 /** Everything that the report's sections render. */
-export interface ReportData extends Omit<ExportRecords, 'hearingTests'> {
+export interface ReportData extends ExportRecords {
   range: DateRange;
   currentDate: CalendarDate;
   formatter: Formatter;

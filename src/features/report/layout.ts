@@ -15,6 +15,7 @@ export interface TableColumn {
 }
 
 export function formatPeriod({ from, to }: DateRange, { formatDate }: Formatter): string {
+  if (from === to) return formatDate(from, 'shortWithYear');
   return getText('common.range', {
     from: formatDate(from, 'shortWithYear'),
     to: formatDate(to, 'shortWithYear'),
@@ -50,6 +51,11 @@ export function renderMeter(fraction: number, label: Content): Markup {
   return html`<div class="meter">
     <span><i style="width: ${(100 * fraction).toFixed(1)}%"></i></span><b>${label}</b>
   </div>`;
+}
+
+/** Returns two halves, or fewer when there are fewer than two `items`. */
+export function splitInHalf<Item>(items: readonly Item[]): Item[][] {
+  return chunk(items, Math.max(1, Math.ceil(items.length / 2)));
 }
 
 /** Returns rows of `columnCount` equally wide cells. */

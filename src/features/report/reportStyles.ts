@@ -14,16 +14,16 @@ export function renderStyles(period: string): Markup {
     }
     * { box-sizing: border-box; margin: 0; padding: 0; }
     html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-    body { font: 11px/1.4 ${fontFamily}; color: #111; background: #fff; overflow-wrap: anywhere; }
+    body { font: 11px/1.4 ${fontFamily}; color: #111; background: #fff; overflow-wrap: anywhere; text-rendering: geometricPrecision; }
     h1 { font-size: 26px; line-height: 1.2; letter-spacing: -0.02em; }
     h2 { padding-top: 7px; margin-bottom: 4px; border-top: 1.5px solid #111; font-size: 14px; }
     h3 { margin-bottom: 3px; font-size: 11.5px; }
     b { font-weight: 600; }
-    small { display: block; font-size: 9.5px; font-weight: 400; color: #555; }
+    small { display: block; font-size: 10px; font-weight: 400; color: #555; }
     section { margin-top: 18px; }
     .block, .figures, tr { break-inside: avoid; page-break-inside: avoid; }
     .block + .block { margin-top: 12px; }
-    .caption { margin-bottom: 7px; font-size: 10px; color: #555; }
+    .caption { margin-bottom: 8px; font-size: 10.5px; color: #555; }
     .notes { display: block; white-space: pre-wrap; font-style: italic; color: #333; }
     .columns { display: flex; gap: 24px; }
     .columns > div { flex: 1; min-width: 0; }
@@ -31,7 +31,7 @@ export function renderStyles(period: string): Markup {
     .visit { display: flex; gap: 24px; }
     .visit > div { flex: 1.8; min-width: 0; }
     .visit > div:first-child { flex: 1; }
-    .visit p { margin-top: 5px; font-size: 10px; }
+    .visit p { margin-top: 6px; }
 
     header { display: flex; align-items: flex-end; justify-content: space-between; gap: 24px; }
     .overline { margin-bottom: 4px; font-size: 9.5px; font-weight: 600; letter-spacing: 0.1em; text-transform: uppercase; color: #555; }
@@ -43,13 +43,14 @@ export function renderStyles(period: string): Markup {
     .figures > div + div { border-left: 1px solid #ccc; }
     .figures strong { display: block; font-size: 26px; line-height: 1.2; letter-spacing: -0.02em; }
 
-    table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 10px; }
+    table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 11px; }
     th, td { padding: 3.5px 8px 3.5px 0; text-align: left; vertical-align: top; }
     th:last-child, td:last-child { padding-right: 0; }
-    th { border-bottom: 1px solid #777; font-size: 9.5px; font-weight: 600; vertical-align: bottom; }
+    th { border-bottom: 1px solid #777; font-size: 10px; font-weight: 600; vertical-align: bottom; }
     td { border-bottom: 0.5px solid #ccc; }
-    .numeric { font-size: 9px; font-variant-numeric: tabular-nums; }
-    .numeric th, .numeric th small { font-size: 8.5px; }
+    .shares th:last-child, .shares td:last-child { text-align: right; }
+    .numeric { font-size: 10px; font-variant-numeric: tabular-nums; }
+    .numeric th, .numeric th small { font-size: 9px; }
     .numeric th, .numeric td { padding: 0.5px 0; text-align: right; white-space: nowrap; }
     .numeric th { padding-bottom: 2px; }
     .numeric th:first-child, .numeric td:first-child { text-align: left; }
@@ -60,7 +61,7 @@ export function renderStyles(period: string): Markup {
     .meter b { min-width: 22px; text-align: right; }
 
     svg { display: block; width: 100%; overflow: visible; }
-    svg text { font-size: 9px; fill: #555; }
+    svg text { font-size: 9.5px; fill: #555; }
     svg .value { font-size: 10px; font-weight: 600; fill: #111; }
     .grid { fill: none; stroke: #d5d5d5; stroke-width: 0.6; }
     .axis { fill: none; stroke: #777; stroke-width: 0.8; }

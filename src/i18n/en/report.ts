@@ -23,8 +23,10 @@ export const report = {
     title: 'Episode summary',
     empty: 'No episodes were recorded in this period.',
     months: 'Episodes by month',
-    monthsCaption: 'By start date, within this period',
-    earlierEpisodes: { one: '%{count} more began earlier', other: '%{count} more began earlier' },
+    monthsCaption: 'By start date',
+    partialMonth: '%{month}*',
+    partialMonthLegend: '* Part of the month',
+    earlierEpisodes: '%{count} more began earlier',
     treatmentLegend: '◆ Treatment',
     durations: 'How long they lasted',
     durationsCaption: 'From the recorded start to the recorded end',
@@ -44,21 +46,20 @@ export const report = {
   },
   triggers: {
     caption:
-      'Uses the whole diary to the end of this period: %{period}, with %{logs} and %{episodes}. Each count is the days followed by an episode within 48 hours. An association is not proof of cause, and “Could be chance” does not rule one out.',
+      'Uses the whole diary to the end of this period: %{period}, with %{logs} and %{episodes}. Percentages are the share of days followed by an episode within 48 hours. An association is not proof of cause, and “Could be chance” does not rule one out.',
     logCount: { one: '%{count} daily log', other: '%{count} daily logs' },
-    count: '%{text} (%{percent}%)',
     empty:
       'Not enough data. A comparison needs %{days} logged days and %{episodes} episodes, and days both with and without the factor.',
   },
   hearing: {
     caption:
-      'Thresholds in dB HL, as entered by the patient. PTA is the mean of 0.5, 1, 2 and 3 kHz; an untested 3 kHz is estimated from 2 and 4 kHz. A change of 10 dB or more is in bold. NR and an arrow mean no response.',
+      'Thresholds in dB HL, as entered by the patient. PTA is the mean of 0.5, 1, 2 and 3 kHz; an untested 3 kHz is estimated from 2 and 4 kHz. The shaded band is the typical range. NR and an arrow mean no response.',
     ears: { left: '× Left', right: '○ Right' },
     noResponse: 'NR',
     changes: {
       worse: '%{ear}: PTA %{deltaDb} dB worse than on %{date}',
       better: '%{ear}: PTA %{deltaDb} dB better than on %{date}',
-      unchanged: '%{ear}: PTA the same as on %{date}',
+      similar: '%{ear}: PTA changed by less than 10 dB since %{date}',
     },
   },
   earTrends: {
@@ -74,7 +75,6 @@ export const report = {
   columns: {
     average: 'PTA',
     date: 'Date',
-    day: 'Day',
     dose: 'Dose',
     duration: 'Duration',
     ear: 'Ear',

@@ -1,11 +1,10 @@
 import { buildDateLabels, createDateScale } from '~/components/charts/geometry/axes';
 import { buildSymbolPath } from '~/components/charts/geometry/symbols';
 import {
-  buildSeries,
   buildTimeSeriesGeometry,
+  type PeriodMean,
 } from '~/components/charts/geometry/timeSeriesGeometry';
 import type { CalendarDate } from '~/domain/calendarDate';
-import type { DailyValue } from '~/domain/periods';
 import { MAX_EAR_RATING } from '~/domain/records/earCheck';
 
 import type { Markup } from '../markup';
@@ -20,11 +19,11 @@ const DOT_RADIUS = 1.8;
 
 /** One symptom's ratings, with a tick under each of `episodeDates`. */
 export function renderEarTrendChart(
-  ratings: readonly DailyValue[],
+  series: readonly PeriodMean[],
   episodeDates: readonly CalendarDate[],
   { range, formatter }: ReportData,
 ): Markup {
-  const { ticks, linePath, dots } = buildTimeSeriesGeometry(buildSeries(ratings, range), {
+  const { ticks, linePath, dots } = buildTimeSeriesGeometry(series, {
     range,
     domain: [0, MAX_EAR_RATING],
     area: AREA,

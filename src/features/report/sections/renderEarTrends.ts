@@ -1,9 +1,6 @@
 import { getSeriesUnit } from '~/components/charts/geometry/timeSeriesGeometry';
-import { filterChecksByEar, listDailyEarRatings } from '~/domain/earRatings';
-import { listEpisodeDates } from '~/domain/episodeStatistics';
-import { computeMeanValue } from '~/domain/periods';
-import { EARS, type Ear } from '~/domain/records/commonFields';
-import { EAR_SYMPTOMS, type EarCheck } from '~/domain/records/earCheck';
+import { EAR_SYMPTOMS } from '~/domain/records/earCheck';
+import { buildEarTrendsChart, type EarTrendsChart } from '~/features/insights/buildEarTrendsChart';
 import { getText, joinParts } from '~/i18n/getText';
 
 import { renderEarTrendChart } from '../charts/renderEarTrendChart';
@@ -11,32 +8,26 @@ import { arrangeInColumns, renderSection } from '../layout';
 import { html, type Markup } from '../markup';
 import type { ReportData } from '../ReportData';
 
-/** Checks of both ears get their own charts only when no check names one side. */
-function listChartedEars(earChecks: readonly EarCheck[]): Ear[] {
-  const ears = EARS.filter((ear) => earChecks.some((check) => check.ear === ear));
-  const hasOneSide = ears.includes('left') || ears.includes('right');
-  return ears.filter((ear) => ear !== 'both' || !hasOneSide);
+/** Returns one chart for each symptom of one ear. */
+function renderEar(chart: EarTrendsChart, data: ReportData): Markup[] {
+  return chart.rows.map(({ symptom, series }, index) => {
+    const mean = chart.headline.metrics[index]?.value;
+    const detail = joinParts(chart.earName, !!mean && getText('report.earTrends.mean', { mean }));
+    return html`<h3>${getText(`records.symptoms.${symptom}`)}<small>${detail}</small></h3>
+      ${renderEarTrendChart(series, chart.episodeDates, data)}`;
+  });
 }
 
 export function renderEarTrends(data: ReportData): Markup {
-  const { earChecks, episodes, range, currentDate, formatter } = data;
-  const episodeDates = listEpisodeDates(episodes, range, currentDate);
-  const charts = listChartedEars(earChecks).flatMap((ear) => {
-    const ratings = listDailyEarRatings(filterChecksByEar(earChecks, ear), range);
-    return EAR_SYMPTOMS.map((symptom) => {
-      const mean = computeMeanValue(ratings[symptom]);
-      const detail = joinParts(
-        getText(`records.earNames.${ear}`),
-        mean !== null && getText('report.earTrends.mean', { mean: formatter.formatNumber(mean) }),
-      );
-      return html`<h3>${getText(`records.symptoms.${symptom}`)}<small>${detail}</small></h3>
-        ${renderEarTrendChart(ratings[symptom], episodeDates, data)}`;
-    });
+  const defaultChart = buildEarTrendsChart(data, null, data);
+  const charts = (defaultChart?.earOptions ?? []).flatMap((ear) => {
+    const chart = ear === defaultChart?.ear ? defaultChart : buildEarTrendsChart(data, ear, data);
+    return chart ? renderEar(chart, data) : [];
   });
   return renderSection({
     title: getText('report.earTrends.title'),
     caption: getText('report.earTrends.caption', {
-      unit: getText(`report.earTrends.units.${getSeriesUnit(range)}`),
+      unit: getText(`report.earTrends.units.${getSeriesUnit(data.range)}`),
     }),
     blocks: arrangeInColumns(charts, EAR_SYMPTOMS.length),
   });

@@ -1,35 +1,43 @@
+import { groups } from 'd3-array';
+
+import { getCalendarMonth, getWeekday } from '~/domain/calendarDate';
 import { getEpisodeDurationMs } from '~/domain/episodes';
 import { getStartDate } from '~/domain/episodeStatistics';
 import { getInstantTime } from '~/domain/instant';
+import type { Episode } from '~/domain/records/episode';
 import { getSymptomLabel } from '~/features/episodes/getSymptomLabel';
 import type { BatchRunner } from '~/features/export/tasks/batchRunner';
+import type { Formatter } from '~/i18n/createFormatter';
 import { formatDuration } from '~/i18n/formatDuration';
 import { getText } from '~/i18n/getText';
 
 import { renderRow, renderSection, renderTable } from '../layout';
 import { html, type Markup } from '../markup';
 import type { ReportData } from '../ReportData';
-import { createDayFormatter, splitByMonth } from './monthlyTables';
 
+function renderEpisodeRow(episode: Episode, formatter: Formatter): Markup {
+  const { startAt, severity, ear, symptoms, notes } = episode;
+  const date = getStartDate(episode);
+  const durationMs = getEpisodeDurationMs(episode);
+  return renderRow([
+    `${formatter.formatWeekday(getWeekday(date), 'weekdayShort')} ${Number(date.slice(8))}`,
+    formatter.formatTime(getInstantTime(startAt)),
+    durationMs === null ? getText('report.durationBands.ongoing') : formatDuration(durationMs),
+    severity,
+    ear !== 'unknown' && getText(`records.ears.${ear}`),
+    [symptoms.map(getSymptomLabel).join(', '), html`<p class="notes">${notes}</p>`],
+  ]);
+}
+
+/** Each month is a table of its own, because WebKit does not repeat a header after a page break. */
 export async function renderEpisodeList(
   { episodes, formatter }: ReportData,
   runner: BatchRunner,
 ): Promise<Markup> {
-  const formatDay = createDayFormatter(formatter);
-  const rows = await runner.mapItems(episodes, (episode) => {
-    const { startAt, severity, ear, symptoms, notes } = episode;
-    const date = getStartDate(episode);
-    const durationMs = getEpisodeDurationMs(episode);
-    const row = renderRow([
-      formatDay(date),
-      formatter.formatTime(getInstantTime(startAt)),
-      durationMs === null ? getText('report.durationBands.ongoing') : formatDuration(durationMs),
-      severity,
-      ear !== 'unknown' && getText(`records.ears.${ear}`),
-      [symptoms.map(getSymptomLabel).join(', '), !!notes && html`<p class="notes">${notes}</p>`],
-    ]);
-    return { date, row };
-  });
+  const rows = await runner.mapItems(episodes, (episode) => ({
+    month: getCalendarMonth(getStartDate(episode)),
+    row: renderEpisodeRow(episode, formatter),
+  }));
   const columns = [
     { title: getText('report.columns.start'), width: 10 },
     { title: getText('report.columns.duration'), width: 13 },
@@ -39,9 +47,12 @@ export async function renderEpisodeList(
   ];
   return renderSection({
     title: getText('exporting.recordTypes.episodes'),
-    blocks: splitByMonth(rows).map((table) => {
-      const monthColumn = { title: formatter.formatDate(table.month, 'month'), width: 15 };
-      return renderTable('text', [monthColumn, ...columns], table.rows);
-    }),
+    blocks: groups(rows, ({ month }) => month).map(([month, monthRows]) =>
+      renderTable(
+        'text',
+        [{ title: formatter.formatDate(month, 'month'), width: 15 }, ...columns],
+        monthRows.map(({ row }) => row),
+      ),
+    ),
   });
 }

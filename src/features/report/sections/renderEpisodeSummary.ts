@@ -1,22 +1,13 @@
-import { countSymptoms, getStartDate } from '~/domain/episodeStatistics';
+import { countSymptoms } from '~/domain/episodeStatistics';
 import { getSymptomLabel } from '~/features/episodes/getSymptomLabel';
-import { getText, joinParts } from '~/i18n/getText';
+import { getText } from '~/i18n/getText';
 
 import { renderMonthChart } from '../charts/renderMonthChart';
 import { renderSeverityChart } from '../charts/renderSeverityChart';
-import { arrangeInColumns, renderMeter, renderRow, renderSection, renderTable } from '../layout';
+import { arrangeInColumns, renderMeter, renderRow, renderSection, renderTable, splitInHalf } from '../layout';
 import { html, type Markup } from '../markup';
 import type { ReportData } from '../ReportData';
 import { DURATION_BANDS, summarizeEpisodes } from '../summarizeEpisodes';
-
-function describeMonthChart({ episodes, treatments, range }: ReportData): string {
-  const earlierCount = episodes.filter((episode) => getStartDate(episode) < range.from).length;
-  return joinParts(
-    getText('report.summary.monthsCaption'),
-    earlierCount > 0 && getText('report.summary.earlierEpisodes', { count: earlierCount }),
-    treatments.length > 0 && getText('report.summary.treatmentLegend'),
-  );
-}
 
 function renderDurationTable({ episodes }: ReportData): Markup {
   const { countByBand } = summarizeEpisodes(episodes);
@@ -40,7 +31,6 @@ export function renderEpisodeSummary(data: ReportData): Markup {
   const frequencyBlock = html`<div class="columns uneven">
     <div>
       <h3>${getText('report.summary.months')}</h3>
-      <p class="caption">${describeMonthChart(data)}</p>
       ${renderMonthChart(data)}
     </div>
     <div>
@@ -68,14 +58,11 @@ export function renderSymptomFrequencies({ episodes }: ReportData): Markup {
     ]);
   });
   const columns = [
-    { title: getText('report.columns.symptom'), width: 43 },
+    { title: getText('report.columns.symptom'), width: 40 },
     { title: getText('report.columns.episodes') },
-    { title: getText('report.columns.share'), width: 10 },
+    { title: getText('report.columns.share'), width: 15 },
   ];
-  const middleIndex = Math.ceil(rows.length / 2);
-  const tables = [rows.slice(0, middleIndex), rows.slice(middleIndex)]
-    .filter((tableRows) => tableRows.length > 0)
-    .map((tableRows) => renderTable('text', columns, tableRows));
+  const tables = splitInHalf(rows).map((tableRows) => renderTable('shares', columns, tableRows));
   return renderSection({
     title: getText('exporting.symptomFrequencies'),
     blocks: arrangeInColumns(tables, 2),

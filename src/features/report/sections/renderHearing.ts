@@ -1,5 +1,6 @@
 import type { EarResult, HearingVisit } from '~/domain/hearing';
 import { FREQUENCIES_HZ } from '~/domain/records/hearingTest';
+import { getVisitNotes } from '~/features/hearing/describeHearing';
 import type { Formatter } from '~/i18n/createFormatter';
 import { getText } from '~/i18n/getText';
 
@@ -23,8 +24,8 @@ function renderThresholdRow({ test, averageDb }: EarResult, formatter: Formatter
 function renderChange({ test, change }: EarResult, formatter: Formatter): Content {
   if (!change) return null;
   const { deltaDb, sinceDate, isSignificant } = change;
-  const direction = deltaDb === 0 ? 'unchanged' : deltaDb > 0 ? 'worse' : 'better';
-  const text = getText(`report.hearing.changes.${direction}`, {
+  const direction = deltaDb > 0 ? 'worse' : 'better';
+  const text = getText(`report.hearing.changes.${isSignificant ? direction : 'similar'}`, {
     ear: getText(`records.earNames.${test.ear}`),
     deltaDb: formatter.formatNumber(Math.abs(deltaDb)),
     date: formatter.formatDate(sinceDate, 'shortWithYear'),
@@ -32,7 +33,8 @@ function renderChange({ test, change }: EarResult, formatter: Formatter): Conten
   return html`<p>${isSignificant ? html`<b>${text}</b>` : text}</p>`;
 }
 
-function renderVisit({ date, results }: HearingVisit, formatter: Formatter): Markup {
+function renderVisit(visit: HearingVisit, formatter: Formatter): Markup {
+  const { date, results } = visit;
   const columns = [
     { title: getText('report.columns.ear'), width: 13 },
     ...FREQUENCIES_HZ.map((title) => ({ title, unit: getText('report.units.hertz') })),
@@ -40,15 +42,13 @@ function renderVisit({ date, results }: HearingVisit, formatter: Formatter): Mar
     { title: getText('report.columns.words'), unit: getText('report.units.percent'), width: 11 },
   ];
   const rows = results.map((result) => renderThresholdRow(result, formatter));
-  // Both ears of a visit often carry the same note.
-  const notes = new Set(results.map(({ test }) => test.notes).filter(Boolean));
   return html`<div class="visit">
     <div>${renderAudiogram(results.map(({ test }) => test))}</div>
     <div>
       <h3>${formatter.formatDate(date, 'shortWithYear')}</h3>
       ${renderTable('numeric spacious', columns, rows)}
       ${results.map((result) => renderChange(result, formatter))}
-      ${[...notes].map((text) => html`<p class="notes">${text}</p>`)}
+      <p class="notes">${getVisitNotes(visit)}</p>
     </div>
   </div>`;
 }

@@ -1,5 +1,8 @@
+import { extent } from 'd3-array';
+import { chunk } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 
+import type { CalendarDate } from '~/domain/calendarDate';
 import { getWallTime } from '~/domain/instant';
 import type { Ear } from '~/domain/records/commonFields';
 import type { SodiumLevel } from '~/domain/records/dailyLog';
@@ -9,33 +12,46 @@ import { getText } from '~/i18n/getText';
 
 import {
   arrangeInColumns,
-  renderRow,
+  formatPeriod,
+    renderRow,
   renderSection,
   renderTable,
+  splitInHalf,
   type TableColumn,
 } from '../layout';
 import { html, type Markup } from '../markup';
 import type { ReportData } from '../ReportData';
-import { createDayFormatter, splitByMonth, type DatedRow } from './monthlyTables';
 
-const MONTHS_PER_ROW = 2;
+/** Two blocks of this size fit on a Letter page under a section's heading. */
+const ROWS_PER_BLOCK = 48;
 const AMOUNT_FRACTION_DIGITS = 2;
 
-function renderMonths(rows: DatedRow[], columns: TableColumn[], formatter: Formatter): Markup[] {
-  const dayColumn = { title: getText('report.columns.day'), width: 12 };
-  const tables = splitByMonth(rows).map(
-    (table) =>
-      html`<h3>${formatter.formatDate(table.month, 'month')}</h3>
-        ${renderTable('numeric', [dayColumn, ...columns], table.rows)}`,
-  );
-  return arrangeInColumns(tables, MONTHS_PER_ROW);
+/** Wide enough for the name of a level. */
+const SODIUM_COLUMN_WIDTH = 18;
+
+interface DatedRow {
+  date: CalendarDate;
+  row: Markup;
+}
+
+/** Each table has its own header, because WebKit does not repeat one after a page break. */
+function renderBlocks(rows: DatedRow[], columns: TableColumn[], formatter: Formatter): Markup[] {
+  const dateColumn = { title: getText('report.columns.date'), width: 12 };
+  const tables = chunk(rows, ROWS_PER_BLOCK)
+    .flatMap(splitInHalf)
+    .map((tableRows) => {
+      const [from = '', to = from] = extent(tableRows, ({ date }) => date);
+      const body = tableRows.map(({ row }) => row);
+      return html`<h3>${formatPeriod({ from, to }, formatter)}</h3>
+        ${renderTable('numeric', [dateColumn, ...columns], body)}`;
+    });
+  return arrangeInColumns(tables, 2);
 }
 
 export async function renderDailyLogs(
   { dailyLogs, formatter }: ReportData,
   runner: BatchRunner,
 ): Promise<Markup> {
-  const formatDay = createDayFormatter(formatter);
   const formatAmount = memoize((amount: number | null) =>
     amount === null ? null : formatter.formatNumber(amount, AMOUNT_FRACTION_DIGITS),
   );
@@ -43,7 +59,7 @@ export async function renderDailyLogs(
   const rows = await runner.mapItems(dailyLogs, (log) => ({
     date: log.date,
     row: renderRow([
-      formatDay(log.date),
+      formatter.formatDate(log.date),
       formatAmount(log.sodiumGrams) ?? (log.sodiumLevel && getLevelLabel(log.sodiumLevel)),
       log.stress,
       log.caffeineMg,
@@ -56,12 +72,13 @@ export async function renderDailyLogs(
     (factor) => ({
       title: getText(`records.factors.${factor}`),
       unit: getText(`report.units.${factor}`),
+      width: factor === 'sodium' ? SODIUM_COLUMN_WIDTH : undefined,
     }),
   );
   return renderSection({
     title: getText('exporting.recordTypes.dailyLogs'),
     caption: getText('report.dailyLogsCaption'),
-    blocks: renderMonths(rows, columns, formatter),
+    blocks: renderBlocks(rows, columns, formatter),
   });
 }
 
@@ -69,11 +86,10 @@ export async function renderEarChecks(
   { earChecks, formatter }: ReportData,
   runner: BatchRunner,
 ): Promise<Markup> {
-  const formatDay = createDayFormatter(formatter);
   const getEarLabel = memoize((ear: Ear) => ear !== 'unknown' && getText(`records.ears.${ear}`));
   const rows = await runner.mapItems(earChecks, ({ takenAt, ear, ringing, fullness, muffled }) => {
     const { date, time } = getWallTime(takenAt);
-    const labels = [formatDay(date), formatter.formatTime(time), getEarLabel(ear)];
+    const labels = [formatter.formatDate(date), formatter.formatTime(time), getEarLabel(ear)];
     return { date, row: renderRow([...labels, ringing, fullness, muffled]) };
   });
   const columns = (['time', 'ear', 'ringing', 'fullness', 'muffled'] as const).map((key) => ({
@@ -82,6 +98,6 @@ export async function renderEarChecks(
   return renderSection({
     title: getText('exporting.recordTypes.earChecks'),
     caption: getText('report.earChecksCaption'),
-    blocks: renderMonths(rows, columns, formatter),
+    blocks: renderBlocks(rows, columns, formatter),
   });
 }

@@ -8,8 +8,9 @@ import { formatPeriod, renderRow, renderSection, renderTable } from '../layout';
 import { html, type Markup } from '../markup';
 import type { ReportData } from '../ReportData';
 
-function describeCount({ text, outcomeRate }: GroupCount): string {
-  return getText('report.triggers.count', { text, percent: Math.round(100 * outcomeRate) });
+function renderCount({ text, outcomeRate }: GroupCount): Markup {
+  const percent = Math.round(100 * outcomeRate);
+  return html`${getText('exporting.percent', { percent })}<small>${text}</small>`;
 }
 
 /** Only a result with evidence is emphasized. */
@@ -21,8 +22,8 @@ function renderResultRow(result: TriggerResult, formatter: Formatter): Markup {
   return renderRow([
     html`<b>${getText(`${factorKey}.name`)}</b><small>${getText(`${factorKey}.bucket`)}</small>`,
     emphasize(sentence),
-    counts && describeCount(counts.bucket),
-    counts && describeCount(counts.other),
+    counts && renderCount(counts.bucket),
+    counts && renderCount(counts.other),
     emphasize(evidenceLabel),
   ]);
 }
@@ -30,11 +31,11 @@ function renderResultRow(result: TriggerResult, formatter: Formatter): Markup {
 export function renderTriggers({ triggerAnalysis, formatter }: ReportData): Markup {
   const { period, results, loggedDayCount, episodeCount } = triggerAnalysis;
   const columns = [
-    { title: getText('report.columns.factor'), width: 17 },
+    { title: getText('report.columns.factor'), width: 18 },
     { title: getText('report.columns.result') },
-    { title: getText('report.columns.factorDays'), width: 20 },
-    { title: getText('report.columns.otherDays'), width: 20 },
-    { title: getText('report.columns.evidence'), width: 14 },
+    { title: getText('report.columns.factorDays'), width: 14 },
+    { title: getText('report.columns.otherDays'), width: 14 },
+    { title: getText('report.columns.evidence'), width: 16 },
   ];
   const rows = results.map((result) => renderResultRow(result, formatter));
   const hasComparison = results.some(({ association }) => association !== 'notEnoughData');
