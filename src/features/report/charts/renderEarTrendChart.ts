@@ -12,7 +12,7 @@ import type { ReportData } from '../ReportData';
 import { renderBaseline, renderLabel, renderPath, renderSvg, renderValueAxis } from './svg';
 
 const SIZE = { width: 214, height: 112 };
-const AREA = { left: 18, top: 6, right: SIZE.width, bottom: 84 };
+const AREA = { left: 18, top: 6, right: SIZE.width - 4, bottom: 84 };
 const MARKER_Y = AREA.bottom + 7;
 const MARKER_RADIUS = 3;
 const DOT_RADIUS = 1.8;

@@ -12,7 +12,7 @@ import type { ReportData } from '../ReportData';
 import { renderBaseline, renderLabel, renderPath, renderSvg, renderValueAxis } from './svg';
 
 const SIZE = { width: 690, height: 112 };
-const AREA = { left: 20, top: 6, right: SIZE.width, bottom: 94 };
+const AREA = { left: 20, top: 6, right: SIZE.width - 6, bottom: 94 };
 const DOT_RADIUS = 2.6;
 
 /** One stem for each rated episode, at its start or at the start of the range. */
