@@ -2,8 +2,8 @@ import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 
 import { instantSchema } from '~/domain/instant';
+import { getCompiledSchema } from '~/domain/records/getCompiledSchema';
 import {
-  RECORD_SCHEMAS,
   RECORD_TYPES,
   SCHEMA_VERSION,
   type DiaryRecord,
@@ -59,7 +59,7 @@ function parseRecord<T extends RecordType>(
   candidate: unknown,
   candidates: readonly unknown[],
 ): DiaryRecord<T> {
-  const result = RECORD_SCHEMAS[type].safeParse(candidate);
+  const result = getCompiledSchema(type).safeParse(candidate);
   if (result.success) return result.data;
   throw new TaskError('backup.errors.invalidRecord', {
     values: {

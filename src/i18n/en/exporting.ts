@@ -22,7 +22,7 @@ export const exporting = {
     },
     csv: {
       title: 'CSV spreadsheet',
-      message: 'Your entries as rows, for Excel, Numbers or Sheets.',
+      message: 'Your entries as rows, for any spreadsheet.',
       action: 'Share CSV',
       progress: 'Preparing your spreadsheet',
       failure: 'The spreadsheet wasn’t shared',

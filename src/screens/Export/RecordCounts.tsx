@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/components/AppText';
 import { Caption } from '~/components/Caption';
 import { Column } from '~/components/Column';
-import { Row } from '~/components/Row';
 import type { DiaryRecords, RecordType } from '~/domain/records/recordTypes';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useScreenLayout } from '~/hooks/useScreenLayout';
@@ -22,7 +21,7 @@ export function RecordCounts({ types, records }: Props) {
   const { isNarrow, isStacked } = useScreenLayout();
   const columnCount = isStacked ? 1 : isNarrow ? 2 : 3;
   return (
-    <Row isWrapping align="flex-start" style={styles.grid}>
+    <View style={styles.grid}>
       {types.map((type) => {
         const label = getText(`exporting.recordTypes.${type}`);
         const count = records?.[type]?.length;
@@ -41,8 +40,8 @@ export function RecordCounts({ types, records }: Props) {
           </Column>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ grid: { columnGap: 0, rowGap: SPACING.sm } });
+const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm } });

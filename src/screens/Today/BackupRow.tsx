@@ -6,6 +6,7 @@ import {
   isBackupReminderDue,
 } from '~/features/backup/backupReminder';
 import { useHasOpenEpisode } from '~/features/episodes/useOpenEpisode';
+import { isSyncEnabled } from '~/features/sync/syncAccount';
 import { useCurrentDate } from '~/hooks/useClockValue';
 import { useDiarySelector } from '~/hooks/useDiary';
 import { useSaveAction } from '~/hooks/useSaveAction';
@@ -15,9 +16,9 @@ export function BackupRow() {
   const { navigate } = useNavigation();
   const runSave = useSaveAction();
   const currentDate = useCurrentDate();
-  const isSuppressed = useHasOpenEpisode();
+  const hasOpenEpisode = useHasOpenEpisode();
   const isVisible = useDiarySelector(
-    (diary) => !isSuppressed && isBackupReminderDue(diary, currentDate),
+    (diary) => !hasOpenEpisode && !isSyncEnabled(diary) && isBackupReminderDue(diary, currentDate),
   );
   if (!isVisible) return null;
   return (
