@@ -5,12 +5,14 @@ import { createBackup } from '~/features/backup/createBackup';
 import { buildDailyLog, buildEarCheck, buildEpisode } from '../support/builders';
 import { createTestRuntime, readStoredRecords } from '../support/createTestDevice';
 import {
+  launchApp,
   openTab,
   pickDateOrTime,
   pressControl,
   relaunchApp,
   renderApp,
 } from '../support/renderApp';
+import { createPairedDevices } from '../support/syncDevices';
 
 /** Too recent for a milestone to open at launch. */
 const RECENT_START_AT = '2027-03-14T08:00:00+01:00';
@@ -213,6 +215,15 @@ describe('the backup row on Today', () => {
     await pressControl('Dismiss the backup reminder');
     await relaunchApp(device);
 
+    expect(screen.queryByText('Back up your diary')).toBeNull();
+  });
+
+  it('is hidden while sync is on', async () => {
+    const { phone } = await createPairedDevices({ records: { dailyLogs } });
+
+    await launchApp(phone.services);
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
     expect(screen.queryByText('Back up your diary')).toBeNull();
   });
 

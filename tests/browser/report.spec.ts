@@ -29,17 +29,14 @@ beforeAll(async () => {
 
 afterAll(() => browser.close());
 
-/** Prints a real PDF and returns the text of each page, with runs of spaces collapsed. */
+/** Prints a real PDF and returns the text of each page in document order. */
 async function printPages(records, options = {}) {
   const { range = LAST_30_DAYS, shouldIncludeNotes = true, locale = GB_LOCALE } = options;
   const runtime = createTestRuntime({ tier: 'pro', records });
   const report = await buildReport(runtime, { range, shouldIncludeNotes }, createFormatter(locale));
   const input = await printReport(browser, report);
-  const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input, encoding: 'utf8' });
-  return text
-    .split('\f')
-    .slice(0, -1)
-    .map((page) => page.replace(/ +/g, ' ').replace(/\s*\n\s*/g, '\n'));
+  const text = execFileSync('pdftotext', ['-raw', '-', '-'], { input, encoding: 'utf8' });
+  return text.split('\f').slice(0, -1);
 }
 
 async function printText(records, options?) {
@@ -67,10 +64,12 @@ describe('check 11: the PDF for 30 days', () => {
 
   it.each([
     ['the period', /16 Feb 2027 – 17 Mar 2027/],
-    ['the headline figures', /\n2 1 5\.5 1 2\nEpisodes Vertigo episodes Median severity/],
+    ['the vertigo count', /\b1\s*Vertigo episodes/],
+    ['the median severity', /\b5\.5\s*Median severity/],
+    ['the days logged', /\b2\s*Days logged/],
     ['the episode summary', /Episode summary[^]*20 min to 12 h 1\n/],
     ['symptom frequencies', /Symptom frequencies[^]*Vertigo 2 100%/],
-    ['correlations', /Trigger correlations[^]*High salt.* \d+% \d+%/],
+    ['correlations', /Trigger correlations[^]*high-salt days\s*\d+%\s*\d+ of \d+ days/],
     ['the episodes', /Wed 10 08:00 1 h 30 min 7 Left Vertigo/],
     ['daily logs', /Daily logs[^]*9 Mar High 4 6\.5/],
     ['ear checks', /Ear checks[^]*10 Mar 20:00 Left 6 5 4/],

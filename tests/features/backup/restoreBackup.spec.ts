@@ -10,6 +10,7 @@ import { generateSampleDiary } from '../../../dev/sampleDiary/generateSampleDiar
 import { readStoredDiary, restoreText } from '../../support/backupFiles';
 import { buildEpisode } from '../../support/builders';
 import { createTestDevice, createTestRuntime } from '../../support/createTestDevice';
+import { createPairedDevices, syncInTurn } from '../../support/syncDevices';
 
 const VERSION_1_BACKUP = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 const VERSION_1_RECORDS = JSON.parse(VERSION_1_BACKUP).records;
@@ -133,6 +134,15 @@ it.each([
   }
 
   expect(readStoredDiary(runtime).episodes).toMatchObject([{ notes: 'newer' }]);
+});
+
+it('syncs restored records to a paired device', async () => {
+  const { phone, tablet } = await createPairedDevices();
+
+  await restoreText(phone, VERSION_1_BACKUP);
+  await syncInTurn(phone, tablet);
+
+  expect(readStoredDiary(tablet)).toMatchObject(VERSION_1_RECORDS);
 });
 
 it('does not transfer the entitlement', async () => {

@@ -27,7 +27,9 @@ function isPartialMonth(month: CalendarMonth, { range }: ReportData): boolean {
 
 function formatMonthLabel(month: CalendarMonth, data: ReportData): string {
   const name = data.formatter.formatDate(month, 'monthShort');
-  return isPartialMonth(month, data) ? getText('report.summary.partialMonth', { month: name }) : name;
+  return isPartialMonth(month, data)
+    ? getText('report.summary.partialMonth', { month: name })
+    : name;
 }
 
 function describeChart(data: ReportData, labelledMonths: CalendarMonth[]): string {
@@ -63,8 +65,7 @@ export function renderMonthChart(data: ReportData): Markup {
         renderLabel(createLabel(String(value)), y - VALUE_GAP, 'value'),
       treatmentMonths.has(month) &&
         renderPath('mark', buildSymbolPath('diamond', [{ x, y: MARKER_Y }], MARKER_RADIUS)),
-      isEachLabelled &&
-        renderLabel(createLabel(formatMonthLabel(month, data)), MONTH_LABEL_Y),
+      isEachLabelled && renderLabel(createLabel(formatMonthLabel(month, data)), MONTH_LABEL_Y),
       startsYear &&
         renderLabel(createLabel(month.slice(0, 4)), isEachLabelled ? YEAR_LABEL_Y : MONTH_LABEL_Y),
     ];

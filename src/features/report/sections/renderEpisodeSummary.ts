@@ -4,7 +4,14 @@ import { getText } from '~/i18n/getText';
 
 import { renderMonthChart } from '../charts/renderMonthChart';
 import { renderSeverityChart } from '../charts/renderSeverityChart';
-import { arrangeInColumns, renderMeter, renderRow, renderSection, renderTable, splitInHalf } from '../layout';
+import {
+  arrangeInColumns,
+  renderMeter,
+  renderRow,
+  renderSection,
+  renderTable,
+  splitInHalf,
+} from '../layout';
 import { html, type Markup } from '../markup';
 import type { ReportData } from '../ReportData';
 import { DURATION_BANDS, summarizeEpisodes } from '../summarizeEpisodes';

@@ -13,7 +13,7 @@ import { getText } from '~/i18n/getText';
 import {
   arrangeInColumns,
   formatPeriod,
-    renderRow,
+  renderRow,
   renderSection,
   renderTable,
   splitInHalf,
