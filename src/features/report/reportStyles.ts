@@ -6,7 +6,7 @@ import { html, Markup } from './markup';
 export function renderStyles(period: string): Markup {
   // A JSON string is also a valid CSS string.
   const footerText = JSON.stringify(getText('report.footer', { period }));
-  const fontFamily = 'Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif';
+  const fontFamily = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
   const css = `
     @page {
       @bottom-left { content: ${footerText}; font: 9px ${fontFamily}; color: #555; }
