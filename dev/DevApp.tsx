@@ -15,7 +15,11 @@ if (isBrowser) emulateFontScale(Number(new URLSearchParams(initialQuery).get('fo
 /** Takes its scenario from the query string in the browser, and from the dev menu on a phone. */
 export function DevApp() {
   const [query, setQuery] = useState(initialQuery);
-  const services = useMemo(() => createDevServices(parseLaunchOptions(query)), [query]);
+  const services = useMemo(() => {
+ const devServices = createDevServices(parseLaunchOptions(query));
+ // benchmarks/measureScreens.ts times the launch from here, which leaves out seeding.
+ performance.mark('services-created');
+ return devServices; }, [query]);
 
   useEffect(() => {
     if (isBrowser) return;

@@ -4,7 +4,7 @@ import type { Browser, Page } from 'playwright-core';
 
 import { PREVIEW_DIRECTORY } from './buildPreview';
 
-const PREVIEW_ORIGIN = 'http://localhost:8090';
+export const PREVIEW_ORIGIN = 'http://localhost:8090';
 const PREVIEW_NOW = '2026-10-29T09:41:00+01:00';
 
 export interface PreviewDevice {
@@ -22,6 +22,15 @@ export const PREVIEW_DEVICES = {
   tablet: { width: 1024, height: 768, colorScheme: 'light', fontScale: 1 },
 } satisfies Record<string, PreviewDevice>;
 
+/** Answers the page's requests to `PREVIEW_ORIGIN` from the built preview, without a server. */
+export async function servePreview(page: Page): Promise<void> {
+  await page.route(`${PREVIEW_ORIGIN}/**`, (route) => {
+    const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
+    const filePath = path.join(PREVIEW_DIRECTORY, pathname === '/' ? 'index.html' : pathname);
+    return route.fulfill({ path: filePath });
+  });
+}
+
 /** Opens the built preview with the launch options in `query`, on a fixed date. */
 export async function openPreview(
   browser: Browser,
@@ -37,11 +46,7 @@ export async function openPreview(
     timezoneId: 'Europe/Berlin',
   });
   await page.clock.setSystemTime(PREVIEW_NOW);
-  await page.route(`${PREVIEW_ORIGIN}/**`, (route) => {
-    const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
-    const filePath = path.join(PREVIEW_DIRECTORY, pathname === '/' ? 'index.html' : pathname);
-    return route.fulfill({ path: filePath });
-  });
+  await servePreview(page);
   await page.goto(`${PREVIEW_ORIGIN}/?${query}&fontScale=${fontScale}`);
   await page.getByRole('heading').first().waitFor();
   return page;

@@ -4,6 +4,7 @@ import type { Browser, Page } from 'playwright-core';
 
 import buildPreview from '../preview/buildPreview';
 import { launchChromium } from '../preview/launchChromium';
+import { listClippedWords } from '../preview/listClippedWords';
 import { openPreview, PREVIEW_DEVICES, type PreviewDevice } from '../preview/openPreview';
 import { askScreenshots } from './askScreenshots';
 import { diaryScreenshots } from './diaryScreenshots';
@@ -52,6 +53,8 @@ async function captureScreenshot(
     await page.setViewportSize({ width: device.width, height });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: outputPath });
+    const clippedWords = await listClippedWords(page);
+    if (clippedWords.length > 0) throw new Error(`Clipped words: ${clippedWords.join(', ')}`);
   } finally {
     await page.close();
   }
@@ -81,7 +84,7 @@ async function captureScreenshots(): Promise<void> {
         try {
           await captureScreenshot(browser, screenshot, device, outputPath);
         } catch (error) {
-          console.error(`Failed to capture ${outputPath}: ${error}`);
+          console.error(`${outputPath}: ${error}`);
           process.exitCode = 1;
         }
       }),

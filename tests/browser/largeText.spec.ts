@@ -1,6 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 
 import { launchChromium } from '../../scripts/preview/launchChromium';
+import { listClippedWords } from '../../scripts/preview/listClippedWords';
 import { openPreview, PREVIEW_DEVICES } from '../../scripts/preview/openPreview';
 
 const device = PREVIEW_DEVICES['large-text'];
@@ -14,28 +15,6 @@ afterAll(() => browser.close());
 
 const getButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).last();
-
-/** Returns each word that leaves the screen, leaves its element or breaks across lines. */
-function listClippedWords(page: Page) {
-  return page.evaluate(() => {
-    const clippedWords = [];
-    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-    while (walker.nextNode()) {
-      const node = walker.currentNode;
-      const parentBox = node.parentElement!.getBoundingClientRect();
-      const maxRight = Math.min(parentBox.right, window.innerWidth) + 1;
-      const pattern = /[\p{L}\d]+/gu;
-      for (let word; (word = pattern.exec(node.textContent!));) {
-        const range = document.createRange();
-        range.setStart(node, word.index);
-        range.setEnd(node, pattern.lastIndex);
-        const boxes = range.getClientRects();
-        if (boxes.length > 1 || (boxes[0] && boxes[0].right > maxRight)) clippedWords.push(word[0]);
-      }
-    }
-    return clippedWords;
-  });
-}
 
 describe('edge case 17: 320 points wide at font scale 2.0', () => {
   it('shows End without scrolling', async () => {
