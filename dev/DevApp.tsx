@@ -16,10 +16,11 @@ if (isBrowser) emulateFontScale(Number(new URLSearchParams(initialQuery).get('fo
 export function DevApp() {
   const [query, setQuery] = useState(initialQuery);
   const services = useMemo(() => {
- const devServices = createDevServices(parseLaunchOptions(query));
- // benchmarks/measureScreens.ts times the launch from here, which leaves out seeding.
- performance.mark('services-created');
- return devServices; }, [query]);
+    const devServices = createDevServices(parseLaunchOptions(query));
+    // benchmarks/measureScreens.ts times the launch from here, which leaves out seeding.
+    performance.mark('services-created');
+    return devServices;
+  }, [query]);
 
   useEffect(() => {
     if (isBrowser) return;

@@ -61,7 +61,10 @@ function describeControl(control) {
   const { role, accessibilityRole, accessibilityLabel, 'aria-label': ariaLabel } = control.props;
   const nativeRole = control.type === 'View' ? undefined : control.type;
   const text = within(control).queryAllByText(/\w/)[0]?.props.children;
-  return { role: role ?? accessibilityRole ?? nativeRole, label: ariaLabel ?? accessibilityLabel ?? text };
+  return {
+    role: role ?? accessibilityRole ?? nativeRole,
+    label: ariaLabel ?? accessibilityLabel ?? text,
+  };
 }
 
 it.each(PATHS)('gives every control a role and a label: %s', async (path) => {

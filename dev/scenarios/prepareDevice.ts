@@ -17,6 +17,8 @@ interface DeviceState {
 export function prepareDevice({ storage, clock }: Services, state: DeviceState): void {
   const diary = createDiaryStore(storage, clock);
   seedDiary(diary, state.records);
+  // Any earlier launch would have stored the index of recent episodes.
+  diary.listRecentEpisodes();
   if (state.isOnboarded) diary.setDeviceValue(isOnboardedValue, true);
   if (state.tier === 'pro') {
     diary.setDeviceValue(billingEntitlementValue, {

@@ -10,7 +10,7 @@ export function listClippedWords(page: Page): Promise<string[]> {
       const parentRight = node.parentElement?.getBoundingClientRect().right ?? 0;
       const maxRight = Math.min(parentRight, window.innerWidth) + 1;
       const wordPattern = /[\p{L}\d]+/gu;
-      for (let word; (word = wordPattern.exec(node.textContent ?? '')); ) {
+      for (let word; (word = wordPattern.exec(node.textContent ?? ''));) {
         const range = document.createRange();
         range.setStart(node, word.index);
         range.setEnd(node, wordPattern.lastIndex);

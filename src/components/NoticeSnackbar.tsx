@@ -70,6 +70,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADII.button,
     backgroundColor: palette.primaryFillVariant,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   action: { marginVertical: -SPACING.xs + 2, marginRight: -SPACING.xs },
 }));

@@ -22,7 +22,7 @@ export function useAppLinks(): void {
         const link = normalizeLink(url);
         if (link === START_EPISODE_URL) startAndOpen();
         if (link === PRIVACY_URL) navigation.navigate('Privacy');
-        if (link === ACTIVE_EPISODE_URL && findOpenEpisode(diary.listRecords('episodes'))) {
+        if (link === ACTIVE_EPISODE_URL && findOpenEpisode(diary.listRecentEpisodes())) {
           navigation.navigate('ActiveEpisode', {});
         }
       }),

@@ -71,6 +71,19 @@ export function createDiaryStore(storage: KeyValueStorage, clock: Clock) {
     return records;
   }
 
+  /** Returns episodes that include every open one and those that ended last, in no order. */
+  function listRecentEpisodes(): readonly DiaryRecord<'episodes'>[] {
+    const { recordsByRange } = getCache('episodes');
+    const episodes =
+      recordsByRange.get('recent') ??
+      repository.recentEpisodeIndex.listRecentEpisodes({
+        getEpisode: (id) => getRecord('episodes', id),
+        listAllEpisodes: () => listRecords('episodes'),
+      });
+    recordsByRange.set('recent', episodes);
+    return episodes;
+  }
+
   /** Stores entries exactly as given, and notifies subscribers once. */
   function writeEntries<T extends RecordType>(
     type: T,
@@ -161,6 +174,7 @@ export function createDiaryStore(storage: KeyValueStorage, clock: Clock) {
     changes,
     getRecord,
     listRecords,
+    listRecentEpisodes,
     saveRecord,
     saveValidatedRecords,
     deleteRecord,

@@ -12,6 +12,7 @@ import {
 } from '~/domain/records/recordTypes';
 import type { KeyValueStorage } from '~/services/storage/KeyValueStorage';
 
+import { createRecentEpisodeIndex } from './recentEpisodeIndex';
 import { createSyncQueue } from './syncQueue';
 
 const META_PARTITION = 'meta';
@@ -53,6 +54,7 @@ function parseEntry<T extends RecordType>(type: T, json: string): RecordEntry<T>
 /** Reads and writes record entries, one storage key each, and validates every read. */
 export function createRecordRepository(storage: KeyValueStorage) {
   const syncQueue = createSyncQueue(storage);
+  const recentEpisodeIndex = createRecentEpisodeIndex(storage);
 
   function readSchemaVersion(): number | undefined {
     const storedVersion = storage.getString(META_PARTITION, SCHEMA_VERSION_KEY);
@@ -83,6 +85,7 @@ export function createRecordRepository(storage: KeyValueStorage) {
     } else if (schemaVersion > SCHEMA_VERSION) {
       throw new Error(`Stored schemaVersion ${schemaVersion} is newer than ${SCHEMA_VERSION}`);
     }
+    if (type === 'episodes') recentEpisodeIndex.addId(id);
     if (isEntryQueued(entry)) syncQueue.addKey({ type, id });
     storage.setString(getPartition(type, id), id, JSON.stringify(entry));
     if (!isEntryQueued(entry)) syncQueue.removeKey({ type, id });
@@ -104,5 +107,13 @@ export function createRecordRepository(storage: KeyValueStorage) {
     return storage.listKeys(INVALID_PARTITION).length;
   }
 
-  return { isFromNewerVersion, readEntry, writeEntry, listIds, countInvalidRecords, syncQueue };
+  return {
+    isFromNewerVersion,
+    readEntry,
+    writeEntry,
+    listIds,
+    countInvalidRecords,
+    syncQueue,
+    recentEpisodeIndex,
+  };
 }

@@ -88,11 +88,7 @@ describe('medication form', () => {
 
     if (Platform.OS === 'ios') await pressControl('Choose from a list');
     await runAndFlush(() =>
-      fireEvent(
-        screen.getAllByLabelText('Choose from a list').at(-1)!,
-        'valueChange',
-        'Meclizine',
-      ),
+      fireEvent(screen.getAllByLabelText('Choose from a list').at(-1)!, 'valueChange', 'Meclizine'),
     );
     if (Platform.OS === 'ios') await pressControl('Done');
 

@@ -220,7 +220,9 @@ describe('Delete all while offline', () => {
   it('says that the synced copy is still to be deleted', async () => {
     await deleteAllOffline();
 
-    expect(screen.getByText(/synced copy will be deleted once you’re back online/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/synced copy will be deleted once you’re back online/),
+    ).toBeOnTheScreen();
   });
 
   it('deletes the synced copy on reconnection', async () => {

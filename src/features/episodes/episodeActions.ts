@@ -16,7 +16,7 @@ const REPEATED_START_WINDOW_MS = 2000;
 /** Stores an open episode unless one exists. */
 export function startEpisode({ diary, services }: Runtime): 'started' | 'alreadyOpen' {
   const now = getCurrentInstant(services.clock);
-  const openEpisode = findOpenEpisode(diary.listRecords('episodes'));
+  const openEpisode = findOpenEpisode(diary.listRecentEpisodes());
   if (openEpisode) {
     const ageMs = Math.abs(compareInstants(now, openEpisode.createdAt));
     return ageMs <= REPEATED_START_WINDOW_MS ? 'started' : 'alreadyOpen';

@@ -46,7 +46,7 @@ export function createEpisodeFormSchema({ diary, services }: Runtime, original?:
     }
     if (endAt === null) {
       const isOpening = original?.endAt !== null;
-      if (isOpening && listOpenEpisodes(diary.listRecords('episodes')).length > 0) {
+      if (isOpening && listOpenEpisodes(diary.listRecentEpisodes()).length > 0) {
         addIssue('endAt', getText('episodes.form.otherEpisodeOpen'));
       }
     } else if (compareInstants(endAt, startAt) < 0) {

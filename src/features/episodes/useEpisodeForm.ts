@@ -28,7 +28,7 @@ export type EpisodeFormSource = {
 
 /** Undoes a deletion, unless that would leave two open episodes. */
 function restoreEpisode(runtime: Runtime, episode: Episode): void {
-  if (episode.endAt === null && findOpenEpisode(runtime.diary.listRecords('episodes'))) {
+  if (episode.endAt === null && findOpenEpisode(runtime.diary.listRecentEpisodes())) {
     showNotice(runtime, { message: getText('episodes.form.otherEpisodeOpen') });
   } else {
     runtime.diary.saveRecord('episodes', episode);

@@ -81,10 +81,10 @@ function findUnratedEpisode(episodes: readonly Episode[], currentDate: CalendarD
   );
 }
 
-/** Reads the episodes and today's own entries, and returns what Today says about them. */
+/** Reads the recent episodes and today's own entries, and returns what Today says about them. */
 export function loadToday({ diary, services }: Runtime, formatter: Formatter) {
   const currentDate = getCurrentDate(services.clock);
-  const episodes = diary.listRecords('episodes');
+  const episodes = diary.listRecentEpisodes();
   const openEpisodes = listOpenEpisodes(episodes);
   const earChecks = diary.listRecords('earChecks', { from: currentDate, to: currentDate });
   const recentRange = getTrailingRange(currentDate, RECENT_ENTRY_WINDOW_DAYS);

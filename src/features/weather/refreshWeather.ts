@@ -73,7 +73,7 @@ function isRefreshDue(runtime: Runtime): boolean {
   if (isLocationOff(state) || !isDiaryActive(runtime)) return false;
   const refreshedAtMs = diary.getDeviceValue(refreshedAtValue);
   // The first barometer reading opens a permission prompt on iOS.
-  if (refreshedAtMs === null && findOpenEpisode(diary.listRecords('episodes'))) return false;
+  if (refreshedAtMs === null && findOpenEpisode(diary.listRecentEpisodes())) return false;
   const nowMs = services.clock.getNowMs();
   return (
     hasElapsed(REFRESH_INTERVAL_MS, refreshedAtMs, nowMs) &&

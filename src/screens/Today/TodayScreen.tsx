@@ -4,8 +4,9 @@ import { Button } from '~/components/Button';
 import { Screen } from '~/components/Screen';
 import { TwoColumns } from '~/components/TwoColumns';
 import { useMilestoneCelebration } from '~/features/streak/useMilestoneCelebration';
-import { useToday } from '~/features/today/useToday';
+import { loadToday } from '~/features/today/loadToday';
 import { useFormatter } from '~/hooks/useFormatter';
+import { useViewModel } from '~/hooks/useViewModel';
 import { getText } from '~/i18n/getText';
 
 import { BackupRow } from './BackupRow';
@@ -19,7 +20,7 @@ import { WeatherCard } from './WeatherCard';
 
 export function TodayScreen() {
   const navigation = useNavigation();
-  const today = useToday();
+  const today = useViewModel(loadToday);
   const { activeEpisode, currentDate, streak } = today;
   useMilestoneCelebration(streak);
   return (
