@@ -2,8 +2,6 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { withHealthRationaleLink } from './plugins/withHealthRationaleLink';
-import { withLaunchIntentReset } from './plugins/withLaunchIntentReset';
 import { PRIVACY_URL } from './src/domain/appLinks';
 import { native } from './src/i18n/en/native';
 import { START_WIDGET_NAME } from './src/services/shortcuts/StartShortcut';
@@ -140,7 +138,9 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     './plugins/withCloudBackupExclusion.ts',
+    './plugins/withLaunchIntentReset.ts',
+    ['./plugins/withHealthRationaleLink.ts', { url: PRIVACY_URL }],
   ],
 };
 
-export default withLaunchIntentReset(withHealthRationaleLink(config, { url: PRIVACY_URL }));
+export default config;

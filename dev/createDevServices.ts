@@ -31,7 +31,12 @@ export function createDevServices(launchOptions: LaunchOptions): Services {
   if (diary === 'stored') return { ...services, storage: createMmkvStorage() };
 
   const records = buildScenarioRecords(diary, options);
-  prepareDevice(services, { tier, records, isOnboarded: !flags.includes('first-run') });
+  prepareDevice(services, {
+    tier,
+    records,
+    isOnboarded: !flags.includes('first-run'),
+    isHealthConnected: launchOptions.permission === 'granted',
+  });
   applyStorageFaults(fakes.storage, flags);
   if (launchOptions.link) fakes.linkSource.receiveLink(launchOptions.link);
   return services;

@@ -27,7 +27,7 @@ function buildMethods(url: string): string {
  * Opens `url` when the user taps the privacy policy in Health Connect. That intent carries no
  * link, so React Native's `Linking` would not report it.
  */
-export const withHealthRationaleLink: ConfigPlugin<{ url: string }> = (config, { url }) =>
+const withHealthRationaleLink: ConfigPlugin<{ url: string }> = (config, { url }) =>
   withMainActivity(config, (modConfig) => {
     const { contents } = modConfig.modResults;
     if (!contents.includes(SUPER_CALL)) throw new Error(`MainActivity has no "${SUPER_CALL}" call`);
@@ -38,3 +38,5 @@ export const withHealthRationaleLink: ConfigPlugin<{ url: string }> = (config, {
     }
     return modConfig;
   });
+
+export default withHealthRationaleLink;

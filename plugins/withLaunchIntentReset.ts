@@ -10,7 +10,7 @@ const RESET_INTENT = `// Android replays the first intent when it restores the t
     `;
 
 /** Discards a launch link or quick action that Android delivers for the second time. */
-export const withLaunchIntentReset: ConfigPlugin = (config) =>
+const withLaunchIntentReset: ConfigPlugin = (config) =>
   withMainActivity(config, (modConfig) => {
     const { contents } = modConfig.modResults;
     if (!contents.includes(SUPER_CALL)) throw new Error(`MainActivity has no "${SUPER_CALL}" call`);
@@ -19,3 +19,5 @@ export const withLaunchIntentReset: ConfigPlugin = (config) =>
     }
     return modConfig;
   });
+
+export default withLaunchIntentReset;

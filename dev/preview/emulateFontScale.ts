@@ -17,6 +17,6 @@ export function emulateFontScale(fontScale: number): void {
       line-height: ${lineHeight * scale}px !important;
     }`;
   });
-  const inputRule = `input, textarea { font-size: ${TEXT_VARIANTS.body.fontSize * fontScale}px !important; }`;
+  const inputRule = `input, textarea { font-size: ${TEXT_VARIANTS.body.fontSize * fontScale}px !important; line-height: normal !important; }`;
   document.head.insertAdjacentHTML('beforeend', `<style>${inputRule}${rules.join('')}</style>`);
 }

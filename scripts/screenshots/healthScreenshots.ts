@@ -13,7 +13,7 @@ const enableInSettings = [
 
 export const healthScreenshots: Screenshot[] = [
   { name: 'health-connect', query: 'scenario=empty', steps: openHealth },
-  { name: 'health-month', query: 'scenario=typical-year', steps: connectHealth },
+  { name: 'health-month', query: 'scenario=typical-year', steps: openHealth },
   { name: 'health-one-value', query: 'scenario=one-entry', steps: openHealth },
   {
     name: 'health-week',
@@ -23,12 +23,12 @@ export const healthScreenshots: Screenshot[] = [
   {
     name: 'health-locked',
     query: 'scenario=typical-year',
-    steps: [...connectHealth, pressControl('One year', 'radio')],
+    steps: [...openHealth, pressControl('One year', 'radio')],
   },
   {
     name: 'health-year',
     query: 'scenario=paid',
-    steps: [...connectHealth, pressControl('One year', 'radio')],
+    steps: [...openHealth, pressControl('One year', 'radio')],
   },
   {
     name: 'health-all',

@@ -5,27 +5,9 @@ import { useState, type ComponentType } from 'react';
 import { useAppTheme, useIsMotionEnabled } from '~/theme/appTheme';
 
 import { AppEffects } from './AppEffects';
-import { askRoutes } from './routes/askRoutes';
-import { diaryRoutes } from './routes/diaryRoutes';
-import { exportRoutes } from './routes/exportRoutes';
-import { healthRoutes } from './routes/healthRoutes';
-import { insightsRoutes } from './routes/insightsRoutes';
-import { medicationRoutes } from './routes/medicationRoutes';
-import { paywallRoutes } from './routes/paywallRoutes';
-import { syncRoutes } from './routes/syncRoutes';
+import { ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
-
-const ROUTES = [
-  ...diaryRoutes,
-  ...medicationRoutes,
-  ...paywallRoutes,
-  ...insightsRoutes,
-  ...healthRoutes,
-  ...exportRoutes,
-  ...askRoutes,
-  ...syncRoutes,
-];
 
 // No route is a native modal, which would cover the dialogs and the snackbar.
 const ANIMATIONS = { push: 'default', sheet: 'slide_from_bottom', none: 'none' } as const;

@@ -10,12 +10,8 @@ import { launchChromium } from '../../scripts/preview/launchChromium';
 import { printReport } from '../../scripts/preview/printReport';
 import { buildDailyLog, buildEarCheck, buildEpisode } from '../support/builders';
 import { createTestDevice, createTestRuntime } from '../support/createTestDevice';
-import {
-  buildHearingTestRecord,
-  JANUARY_BOUNDARY_RECORDS,
-  JANUARY_RANGE,
-  SPECIAL_NOTES,
-} from '../support/exportRecords';
+import { JANUARY_BOUNDARY_RECORDS, JANUARY_RANGE, SPECIAL_NOTES } from '../support/exportRecords';
+import { buildHearingTest } from '../support/hearingBuilders';
 
 const LAST_30_DAYS = getTrailingRange('2027-03-17', 30);
 const LAST_YEAR = getTrailingRange('2027-03-17', 365);
@@ -94,7 +90,7 @@ it('edge case 13: includes both ends of the range and an overlapping episode', a
 it('leaves notes out on request', async () => {
   const records = {
     episodes: [buildEpisode({ notes: 'Private' })],
-    hearingTests: [buildHearingTestRecord({ notes: 'Private' })],
+    hearingTests: [buildHearingTest({ notes: 'Private' })],
   };
 
   expect(await printText(records, { shouldIncludeNotes: false })).not.toContain('Private');
@@ -103,8 +99,8 @@ it('leaves notes out on request', async () => {
 it('compares a hearing test with one before the range', async () => {
   const thresholds = { 500: 25, 1000: 25, 2000: 25, 4000: 25 };
   const hearingTests = [
-    buildHearingTestRecord({ id: 'earlier', date: '2026-11-02', thresholds }),
-    buildHearingTestRecord(),
+    buildHearingTest({ id: 'earlier', date: '2026-11-02', thresholds }),
+    buildHearingTest(),
   ];
 
   expect(await printText({ hearingTests })).toContain('PTA 15 dB worse than on 2 Nov 2026');

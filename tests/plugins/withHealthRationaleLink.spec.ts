@@ -1,4 +1,4 @@
-import { withHealthRationaleLink } from '../../plugins/withHealthRationaleLink';
+import withHealthRationaleLink from '../../plugins/withHealthRationaleLink';
 
 const MAIN_ACTIVITY = `class MainActivity : ReactActivity() {
   override fun onCreate(savedInstanceState: Bundle?) {

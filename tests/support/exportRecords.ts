@@ -15,16 +15,3 @@ export const JANUARY_BOUNDARY_RECORDS = {
     buildEarCheck({ takenAt: '2027-01-11T00:01:00+01:00' }),
   ],
 };
-
-export function buildHearingTestRecord(overrides = {}) {
-  return {
-    id: 'test',
-    updatedAt: 1,
-    date: '2027-03-10',
-    ear: 'left',
-    thresholds: { 500: 40, 1000: 40, 2000: 40, 4000: 40 },
-    wordRecognitionPct: null,
-    notes: '',
-    ...overrides,
-  };
-}

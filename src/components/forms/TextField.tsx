@@ -29,9 +29,17 @@ interface Props extends Pick<
   /** For a field that a nearby heading already names. Screen readers still read `label`. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks a field whose message is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
-export function TextField({ label, isLabelHidden, error, ...inputProps }: Props) {
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  isInvalid = !!error,
+  ...inputProps
+}: Props) {
   const { palette, dark } = useAppTheme();
   return (
     <Column gap="xs">
@@ -43,7 +51,7 @@ export function TextField({ label, isLabelHidden, error, ...inputProps }: Props)
       <TextInput
         mode="outlined"
         accessibilityLabel={label}
-        error={!!error}
+        error={isInvalid}
         keyboardAppearance={dark ? 'dark' : 'light'}
         maxFontSizeMultiplier={TEXT_VARIANTS.body.maxFontScale}
         placeholderTextColor={palette.onSurfaceVariant}

@@ -37,12 +37,12 @@ export function isBackupReminderDue(diary: DiaryStore, currentDate: CalendarDate
   if (lastBackupDate >= cutoffDate || dismissalDate >= cutoffDate) return false;
 
   const isOverdue = (date: CalendarDate) => date > lastBackupDate && date <= cutoffDate;
+  // Episodes come last, since listing them reads every one.
   return (
-    diary.listRecords('episodes').some(({ startAt }) => isOverdue(getInstantDate(startAt))) ||
     (['dailyLogs', 'earChecks'] as const).some((type) =>
       diary
         .listIds(type, getTrailingRange(cutoffDate, SEARCH_WINDOW_DAYS))
         .some((id) => isOverdue(getIdDate(id)) && diary.getRecord(type, id)),
-    )
+    ) || diary.listRecords('episodes').some(({ startAt }) => isOverdue(getInstantDate(startAt)))
   );
 }

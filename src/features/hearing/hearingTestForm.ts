@@ -92,10 +92,7 @@ export function createHearingTestFormSchema({ tests, currentDate, storedDate }: 
       ears: z
         .object({ left: earFieldsSchema, right: earFieldsSchema })
         .refine((ears) => Object.values(ears).some(hasResults), getText('hearing.form.emptyError')),
-      notes: z
-        .string()
-        .trim()
-        .max(MAX_NOTES_LENGTH, getText('common.validation.tooLong', { max: MAX_NOTES_LENGTH })),
+      notes: z.string().trim().max(MAX_NOTES_LENGTH),
     })
     .refine(
       ({ date, ears }) =>

@@ -7,11 +7,10 @@ import { NotesCard } from '~/components/forms/NotesCard';
 import { RatingCard } from '~/components/forms/RatingCard';
 import { SegmentedControl } from '~/components/SegmentedControl';
 import { TwoColumns } from '~/components/TwoColumns';
-import { EARS, MAX_NOTES_LENGTH } from '~/domain/records/commonFields';
+import { EARS } from '~/domain/records/commonFields';
 import { MAX_SEVERITY, MIN_SEVERITY } from '~/domain/records/episode';
 import { getSeverityBand } from '~/features/episodes/episodeForm';
 import { useEpisodeForm, type EpisodeFormSource } from '~/features/episodes/useEpisodeForm';
-import { useFormatter } from '~/hooks/useFormatter';
 import { getText } from '~/i18n/getText';
 
 import { SymptomsCard } from './SymptomsCard';
@@ -25,9 +24,6 @@ interface Props extends EpisodeFormSource {
 export function EpisodeForm({ title, cancelLabel, ...source }: Props) {
   const { form, saveValues, deleteEpisode } = useEpisodeForm(source);
   const { control } = form;
-  const notesError = getText('common.validation.tooLong', {
-    max: useFormatter().formatInteger(MAX_NOTES_LENGTH),
-  });
   return (
     <FormScreen
       isWide
@@ -89,17 +85,10 @@ export function EpisodeForm({ title, cancelLabel, ...source }: Props) {
                 )}
               />
             </Card>
-            <Controller
+            <NotesCard
               control={control}
               name="notes"
-              render={({ field, fieldState }) => (
-                <NotesCard
-                  value={field.value}
-                  onChange={field.onChange}
-                  placeholder={getText('episodes.form.notesPlaceholder')}
-                  error={fieldState.error && notesError}
-                />
-              )}
+              placeholder={getText('episodes.form.notesPlaceholder')}
             />
           </>
         }

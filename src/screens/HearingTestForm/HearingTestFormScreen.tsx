@@ -81,18 +81,7 @@ export function HearingTestFormScreen({ route }: { route: { params: { date?: Cal
         first={<EarResultsCard control={control} ear="left" />}
         second={<EarResultsCard control={control} ear="right" />}
       />
-      <Controller
-        control={control}
-        name="notes"
-        render={({ field, fieldState }) => (
-          <NotesCard
-            value={field.value}
-            onChange={field.onChange}
-            placeholder={getText('hearing.form.optional')}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <NotesCard control={control} name="notes" placeholder={getText('hearing.form.optional')} />
     </FormScreen>
   );
 }

@@ -47,6 +47,7 @@ export function ThresholdField({ earName, frequencyHz, value, onChange, error }:
             <TextField
               label={label}
               isLabelHidden
+              isInvalid={!!error}
               keyboardType={SIGNED_KEYBOARD_TYPE}
               autoCorrect={false}
               placeholder={getText(isNoResponse ? noResponseKey : 'hearing.decibels')}

@@ -9,11 +9,11 @@ import { generateSampleDiary } from '../../../dev/sampleDiary/generateSampleDiar
 import { buildDailyLog, buildEarCheck, buildEpisode } from '../../support/builders';
 import { createTestDevice, createTestRuntime } from '../../support/createTestDevice';
 import {
-  buildHearingTestRecord,
   JANUARY_BOUNDARY_RECORDS,
   JANUARY_RANGE,
   SPECIAL_NOTES,
 } from '../../support/exportRecords';
+import { buildHearingTest } from '../../support/hearingBuilders';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-17' };
 
@@ -138,7 +138,7 @@ it('orders the ear checks of one day by time', async () => {
 });
 
 it('distinguishes negative, untested and absent responses in a hearing test', async () => {
-  const test = buildHearingTestRecord({ thresholds: { 250: -10, 8000: 'noResponse' } });
+  const test = buildHearingTest({ thresholds: { 250: -10, 8000: 'noResponse' } });
 
   const sections = await exportSections({ hearingTests: [test] });
 
