@@ -1,3 +1,4 @@
+import { DialogBackground } from '~/components/DialogBackground';
 import { NoticeSnackbar } from '~/components/NoticeSnackbar';
 import { useRuntime } from '~/hooks/useRuntime';
 import { AppNavigator } from '~/navigation/AppNavigator';
@@ -9,7 +10,9 @@ export function AppContent() {
   if (useRuntime().diary.isFromNewerVersion()) return <NewerDiaryScreen />;
   return (
     <AppProviders>
-      <AppNavigator />
+      <DialogBackground>
+        <AppNavigator />
+      </DialogBackground>
       <NoticeSnackbar />
     </AppProviders>
   );

@@ -15,7 +15,7 @@ const PATHS = [
   'Today > Help card',
   'Today > Check ears',
   'Today > Finish log',
-  'Today > Weather',
+  'Today > Air pressure',
   'History > Add entry',
   'History > Add entry > Hearing test',
   'History > Add entry > Treatment',
@@ -34,7 +34,7 @@ const PATHS = [
   'More > Cloud sync',
   'More > Settings',
   'More > Settings > Emergency contact',
-  'More > Settings > Backup',
+  'More > Settings > Back',
 ];
 
 async function openScreen(path: string) {
@@ -74,4 +74,21 @@ it.each(PATHS)('gives every control a role and a label: %s', async (path) => {
 
   expect(controls).not.toHaveLength(0);
   expect(controls.filter(({ role, label }) => !role || !label)).toEqual([]);
+});
+
+it('hides the screen behind a dialog from screen readers', async () => {
+  await openScreen('History > Add entry');
+
+  expect(screen.queryByRole('button', { name: 'Previous month' })).toBeNull();
+});
+
+it.each([
+  ['without an episode', 'Today', 'default'],
+  ['during an episode', 'Today > Start episode', 'none'],
+])('sets the screen transition %s', async (_state, path, expectedAnimation) => {
+  await openScreen(path);
+
+  const [homeScreen] = screen.UNSAFE_root.findAll(({ props }) => 'stackAnimation' in props);
+
+  expect(homeScreen?.props.stackAnimation).toBe(expectedAnimation);
 });

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
+import { useRuntime } from '~/hooks/useRuntime';
 import { createThemedStyles } from '~/theme/appTheme';
 import { RADII, SPACING } from '~/theme/metrics';
 
@@ -20,6 +21,13 @@ interface Props {
 /** Open while it is mounted. It replaces the system alert, which is bright during an episode. */
 export function AppDialog({ title, message, actions, onDismiss, children }: Props) {
   const styles = useStyles();
+  const { openDialogCount } = useRuntime();
+
+  useEffect(() => {
+    openDialogCount.setState((count) => count + 1);
+    return () => openDialogCount.setState((count) => count - 1);
+  }, [openDialogCount]);
+
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>

@@ -15,6 +15,7 @@ export interface Runtime {
   diary: DiaryStore;
   /** The message in the snackbar. */
   notices: StoreApi<{ notice: Notice | null }>;
+  openDialogCount: StoreApi<number>;
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -22,6 +23,7 @@ export function createRuntime(services: Services): Runtime {
     services,
     diary: createDiaryStore(services.storage, services.clock),
     notices: createStore<{ notice: Notice | null }>(() => ({ notice: null })),
+    openDialogCount: createStore(() => 0),
   };
 }
 
