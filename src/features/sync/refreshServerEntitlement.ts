@@ -1,5 +1,6 @@
 import { FREE_ENTITLEMENT, isEntitlementActive } from '~/domain/entitlement';
 import { createInstant, toEpochMs } from '~/domain/instant';
+import { storeEntitlement } from '~/features/entitlement/storeEntitlement';
 import { billingEntitlementValue, serverEntitlementValue } from '~/features/entitlement/tier';
 import type { ServerEntitlement } from '~/services/sync/SyncBackend';
 import { hasSyncErrorCode } from '~/services/sync/SyncError';
@@ -37,7 +38,8 @@ export async function refreshServerEntitlement(task: SignedInTask): Promise<bool
     ({ isPurchaseMoved } = await submitReceipt(task));
     entitlement = await fetchEntitlement();
   }
-  task.diary.setDeviceValue(
+  storeEntitlement(
+    task,
     serverEntitlementValue,
     entitlement
       ? {

@@ -27,13 +27,15 @@ export function KeyCard({ syncKey }: { syncKey: SyncKey }) {
     <Card>
       <View style={styles.grid}>
         {chunk(groups, columnCount).map((rowGroups, rowIndex) => (
-          <Row key={rowIndex}>
+          <Row key={rowIndex} gap="xxs">
             {rowGroups.map((group, columnIndex) => (
               <AppText
                 key={columnIndex}
                 aria-label={[...group].join(' ')}
                 variant="headline"
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 style={styles.group}
               >
                 {group}
