@@ -18,7 +18,7 @@ async function runDevServer(): Promise<number> {
   const host = process.env.FIREBASE_EMULATOR_HOST || LOOPBACK_HOST;
   process.env.EXPO_PUBLIC_FIREBASE_EMULATOR_HOST = host;
   console.log(`Starting the Firebase emulators on ${host}`);
-  return runWithEmulators(['expo', ...expoArguments], host);
+  return runWithEmulators(['expo', ...expoArguments], { host, hasFunctionLogs: true });
 }
 
 void runDevServer().then(process.exit);

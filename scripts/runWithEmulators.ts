@@ -38,7 +38,10 @@ function quoteShellArgument(argument: string): string {
 }
 
 /** Runs `command` in this terminal while the emulators listen on `host`. Returns its exit code. */
-export async function runWithEmulators(command: string[], host: string): Promise<number> {
+export async function runWithEmulators(
+  command: string[],
+  { host = LOOPBACK_HOST, hasFunctionLogs = false } = {},
+): Promise<number> {
   execFileSync('npm', ['run', '--silent', 'build'], { cwd: 'dev/functions', stdio: 'inherit' });
   writeConfig(host);
   // The CLI receives Ctrl-C too. This process must outlive it to remove the generated file.
@@ -50,7 +53,7 @@ export async function runWithEmulators(command: string[], host: string): Promise
       `--config=${GENERATED_CONFIG_PATH}`,
       `--project=${EMULATOR_PROJECT_ID}`,
       '--only=auth,firestore,functions',
-      '--log-verbosity=QUIET',
+      `--log-verbosity=${hasFunctionLogs ? 'QUIET' : 'SILENT'}`,
       command.map(quoteShellArgument).join(' '),
     ],
     {

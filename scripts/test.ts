@@ -1,4 +1,4 @@
-import { listMissingPrerequisites, LOOPBACK_HOST, runWithEmulators } from './runWithEmulators';
+import { listMissingPrerequisites, runWithEmulators } from './runWithEmulators';
 
 async function runTests(): Promise<number> {
   const missingNames = listMissingPrerequisites();
@@ -6,7 +6,7 @@ async function runTests(): Promise<number> {
     console.error(`The tests need ${missingNames.join(' and ')} for the Firebase emulators.`);
     return 1;
   }
-  return runWithEmulators(['jest', ...process.argv.slice(2)], LOOPBACK_HOST);
+  return runWithEmulators(['jest', ...process.argv.slice(2)]);
 }
 
 void runTests().then(process.exit);
