@@ -57,6 +57,15 @@ module.exports = defineConfig([
       },
     },
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '~/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }],
     },
   },

@@ -56,6 +56,8 @@ const useStyles = createThemedStyles((palette) => ({
     maxHeight: '90%',
     marginHorizontal: 0,
     borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: palette.divider,
     backgroundColor: palette.surface,
   },
   scrollView: { marginTop: SPACING.xl },

@@ -6,6 +6,7 @@ import type { ColorRole } from '~/theme/palettes';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
+import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
@@ -47,14 +48,16 @@ export function CardHeader({
       <Row gap="xxs" style={styles.shrinking}>
         {!!detail && <Caption style={styles.shrinking}>{detail}</Caption>}
         {accessory}
-        {onPress && <Icon name="chevron-forward" size={18} />}
       </Row>
     </Row>
   );
   if (!onPress) return content;
   return (
     <Touchable onPress={onPress} style={styles.button}>
-      {content}
+      <Row gap="xxs">
+        <Column isFlexible>{content}</Column>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
     </Touchable>
   );
 }

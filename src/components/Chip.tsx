@@ -6,6 +6,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const TICK_SIZE = 14;
+const TICK_GAP = 2;
+const PADDING = 18;
+
 interface Props {
   label: string;
   isSelected: boolean;
@@ -27,10 +31,10 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox' }: Props) {
       }}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {isSelected && <Icon name="checkmark-sharp" color="onPrimaryFill" size={18} />}
+      {isSelected && <Icon name="checkmark-sharp" color="onPrimaryFill" size={TICK_SIZE} />}
       <AppText
         variant="subhead"
-        weight={isSelected ? 'semibold' : 'medium'}
+        weight="medium"
         color={isSelected ? 'onPrimaryFill' : 'onSurface'}
         style={styles.label}
       >
@@ -45,12 +49,16 @@ const useStyles = createThemedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    gap: SPACING.xxs,
+    gap: TICK_GAP,
     paddingVertical: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: PADDING,
     borderRadius: RADII.card,
     backgroundColor: palette.surfaceVariant,
   },
-  selected: { backgroundColor: palette.primaryFill },
+  // The tick takes its width from the padding, so that no chip moves when one is selected.
+  selected: {
+    paddingHorizontal: PADDING - (TICK_SIZE + TICK_GAP) / 2,
+    backgroundColor: palette.primaryFill,
+  },
   label: { flexShrink: 1 },
 }));

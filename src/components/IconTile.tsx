@@ -9,7 +9,9 @@ import { Icon, type IconName } from './Icon';
 export const ICON_TILE_SIZE = 36;
 
 export function IconTile({ name, color = 'primary' }: { name: IconName; color?: ColorRole }) {
-  const backgroundColor = applyOpacity(usePalette()[color], 0.14);
+  const palette = usePalette();
+  const backgroundColor =
+    color === 'primary' ? palette.primaryContainer : applyOpacity(palette[color], 0.14);
   return (
     <View style={[styles.tile, { backgroundColor }]}>
       <Icon name={name} color={color} />

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenLayout } from '~/hooks/useScreenLayout';
 import { SPACING } from '~/theme/metrics';
 
 import { Card } from './Card';
@@ -15,7 +16,8 @@ interface Props {
 
 /** A card of rows with dividers between them. */
 export function ListGroup({ children, hasIcons = true }: Props) {
-  const dividerInset = SPACING.md + (hasIcons ? ICON_TILE_SIZE + SPACING.sm : 0);
+  const { isStacked } = useScreenLayout();
+  const dividerInset = SPACING.md + (hasIcons && !isStacked ? ICON_TILE_SIZE + SPACING.sm : 0);
   return (
     <Card style={styles.group}>
       {Children.toArray(children).map((child, index) => (

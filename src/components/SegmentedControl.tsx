@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((palette, paletteName) => ({
     paddingHorizontal: SPACING.xxs,
     borderRadius: RADII.control,
   },
-  padded: { paddingHorizontal: SPACING.md },
+  padded: { paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1, textAlign: 'center' },
   input: { backgroundColor: palette.primaryFill },
   filter: {

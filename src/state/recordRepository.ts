@@ -2,10 +2,10 @@ import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 
 import { isDateInRange, type DateRange } from '~/domain/calendarDate';
+import { getCompiledSchema } from '~/domain/records/getCompiledSchema';
 import {
   getIdDate,
   isDatedRecordType,
-  RECORD_SCHEMAS,
   SCHEMA_VERSION,
   type DiaryRecord,
   type RecordType,
@@ -31,11 +31,13 @@ export function isEntryQueued({ updatedAt, syncedUpdatedAt }: RecordEntry): bool
   return updatedAt !== syncedUpdatedAt;
 }
 
-const envelopeSchema = z.object({
-  updatedAt: z.int(),
-  syncedUpdatedAt: z.int().nullable(),
-  record: z.unknown(),
-});
+const envelopeSchema = z.compile(
+  z.object({
+    updatedAt: z.int(),
+    syncedUpdatedAt: z.int().nullable(),
+    record: z.unknown(),
+  }),
+);
 
 /** A dated type has one partition a year, so a range load costs the same in a diary of any age. */
 function getPartition(type: RecordType, id: string): string {
@@ -47,7 +49,7 @@ function parseEntry<T extends RecordType>(type: T, json: string): RecordEntry<T>
   return {
     updatedAt,
     syncedUpdatedAt,
-    record: record === null ? null : RECORD_SCHEMAS[type].parse(record),
+    record: record === null ? null : getCompiledSchema(type).parse(record),
   };
 }
 

@@ -1,7 +1,7 @@
 import { RECORD_TYPES } from '~/domain/records/recordTypes';
 import { readBackup } from '~/features/backup/readBackup';
 import { restoreBackup } from '~/features/backup/restoreBackup';
-import type { TaskOptions } from '~/features/export/tasks/batchRunner';
+import type { TaskOptions } from '~/state/batchRunner';
 import type { PickedFile } from '~/services/files/FileService';
 import { createRuntime, type Runtime } from '~/state/runtime';
 

@@ -2,9 +2,9 @@ import { sumBy } from 'es-toolkit/math';
 
 import { getInstantDate } from '~/domain/instant';
 import { RECORD_TYPES, SCHEMA_VERSION } from '~/domain/records/recordTypes';
-import { readRecords } from '~/features/export/readRecords';
+import { readRecords } from '~/state/readRecords';
 import type { ExportDocument } from '~/features/export/shareDocument';
-import { createBatchRunner, type TaskOptions } from '~/features/export/tasks/batchRunner';
+import { createBatchRunner, type TaskOptions } from '~/state/batchRunner';
 import { getText } from '~/i18n/getText';
 import { getCurrentInstant } from '~/services/clock/Clock';
 import type { Runtime } from '~/state/runtime';

@@ -10,7 +10,7 @@ import {
   type DiaryRecords,
   type RecordType,
 } from '~/domain/records/recordTypes';
-import { createBatchRunner, type TaskOptions } from '~/features/export/tasks/batchRunner';
+import { createBatchRunner, type TaskOptions } from '~/state/batchRunner';
 import { explainFailure, TaskError } from '~/features/export/tasks/TaskError';
 import { getText } from '~/i18n/getText';
 import type { PickedFile } from '~/services/files/FileService';

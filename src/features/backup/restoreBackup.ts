@@ -4,7 +4,7 @@ import { attempt } from 'es-toolkit/util';
 import { getInstantDate } from '~/domain/instant';
 import { RECORD_TYPES, type DiaryRecord, type RecordType } from '~/domain/records/recordTypes';
 import { findFirstEntryDate } from '~/features/export/findFirstEntryDate';
-import { createBatchRunner, type TaskOptions } from '~/features/export/tasks/batchRunner';
+import { createBatchRunner, type TaskOptions } from '~/state/batchRunner';
 import { explainFailure, TaskError } from '~/features/export/tasks/TaskError';
 import type { DiaryStore } from '~/state/diaryStore';
 import type { RecordEntry } from '~/state/recordRepository';

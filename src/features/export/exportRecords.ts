@@ -8,8 +8,8 @@ import type { DiaryRecords } from '~/domain/records/recordTypes';
 import { getCurrentDate } from '~/services/clock/Clock';
 import type { Runtime } from '~/state/runtime';
 
-import { preloadRecords } from './readRecords';
-import type { TaskOptions } from './tasks/batchRunner';
+import { preloadRecords } from '~/state/readRecords';
+import type { TaskOptions } from '~/state/batchRunner';
 
 export const EXPORTED_TYPES = [
   'episodes',

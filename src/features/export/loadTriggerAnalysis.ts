@@ -7,8 +7,8 @@ import {
 import { getCurrentDate } from '~/services/clock/Clock';
 import type { Runtime } from '~/state/runtime';
 
-import { preloadRecords } from './readRecords';
-import type { TaskOptions } from './tasks/batchRunner';
+import { preloadRecords } from '~/state/readRecords';
+import type { TaskOptions } from '~/state/batchRunner';
 
 /** Analyzes the diary from its start through `lastDate`, loading it without blocking the UI. */
 export async function loadTriggerAnalysis(

@@ -12,7 +12,7 @@ import {
   scaleProgress,
   yieldToEventLoop,
   type TaskOptions,
-} from '~/features/export/tasks/batchRunner';
+} from '~/state/batchRunner';
 import type { Formatter } from '~/i18n/createFormatter';
 import { getText } from '~/i18n/getText';
 import { getCurrentDate } from '~/services/clock/Clock';

@@ -66,7 +66,7 @@ export const episodes = {
     addSymptom: 'Add your own',
     customSymptom: 'Your own symptom',
     ear: 'Which ear?',
-    notesPlaceholder: 'What were you doing? What helped?',
+    notesPlaceholder: 'What helped?',
     endBeforeStart: 'The end can’t be before the start.',
     otherEpisodeOpen: 'Another episode is running. End that one first.',
   },

@@ -14,7 +14,7 @@ import { exportCsv } from '~/features/export/csv/exportCsv';
 import { getPresetRange, type ExportPreset } from '~/features/export/exportPresets';
 import { countExportRecords, EXPORTED_TYPES } from '~/features/export/exportRecords';
 import { shareDocument } from '~/features/export/shareDocument';
-import { scaleProgress } from '~/features/export/tasks/batchRunner';
+import { scaleProgress } from '~/state/batchRunner';
 import { useTask } from '~/features/export/tasks/useTask';
 import { useExportRecords } from '~/features/export/useExportRecords';
 import { buildReport } from '~/features/report/buildReport';

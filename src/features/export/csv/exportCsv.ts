@@ -10,7 +10,7 @@ import type { Runtime } from '~/state/runtime';
 import { loadExportRecords, type ExportRequest } from '../exportRecords';
 import { loadTriggerAnalysis } from '../loadTriggerAnalysis';
 import type { ExportDocument } from '../shareDocument';
-import { createBatchRunner, scaleProgress, type TaskOptions } from '../tasks/batchRunner';
+import { createBatchRunner, scaleProgress, type TaskOptions } from '~/state/batchRunner';
 import type { CsvRow, CsvSection } from './csvSection';
 import {
   buildDailyLogSection,

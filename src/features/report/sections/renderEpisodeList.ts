@@ -6,7 +6,7 @@ import { getStartDate } from '~/domain/episodeStatistics';
 import { getInstantTime } from '~/domain/instant';
 import type { Episode } from '~/domain/records/episode';
 import { getSymptomLabel } from '~/features/episodes/getSymptomLabel';
-import type { BatchRunner } from '~/features/export/tasks/batchRunner';
+import type { BatchRunner } from '~/state/batchRunner';
 import type { Formatter } from '~/i18n/createFormatter';
 import { formatDuration } from '~/i18n/formatDuration';
 import { getText } from '~/i18n/getText';

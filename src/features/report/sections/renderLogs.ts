@@ -6,7 +6,7 @@ import type { CalendarDate } from '~/domain/calendarDate';
 import { getWallTime } from '~/domain/instant';
 import type { Ear } from '~/domain/records/commonFields';
 import type { SodiumLevel } from '~/domain/records/dailyLog';
-import type { BatchRunner } from '~/features/export/tasks/batchRunner';
+import type { BatchRunner } from '~/state/batchRunner';
 import type { Formatter } from '~/i18n/createFormatter';
 import { getText } from '~/i18n/getText';
 
