@@ -32,6 +32,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '75%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -1,7 +1,6 @@
 import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
-
 import { App } from '~/App';
 
 import { createDevServices } from './createDevServices';

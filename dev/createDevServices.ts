@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import { systemClock } from '~/services/clock/systemClock';
 import { systemDateTimePicker } from '~/services/dateTimePicker/systemDateTimePicker';
 import { createSystemLinkSource } from '~/services/links/createSystemLinkSource';

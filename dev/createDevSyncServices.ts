@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import { systemSecureStorage } from '~/services/secureStorage/systemSecureStorage';
 import type { Services } from '~/services/Services';
 

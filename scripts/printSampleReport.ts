@@ -7,12 +7,12 @@ import { createFormatter } from '~/i18n/createFormatter';
 import { getCurrentDate } from '~/services/clock/Clock';
 import { createRuntime } from '~/state/runtime';
 
+import { launchChromium } from './preview/launchChromium';
+import { printReport } from './preview/printReport';
 import { createFakeClock } from '../dev/fakes/createFakeClock';
 import { createFakeServices, GB_LOCALE, US_LOCALE } from '../dev/fakes/createFakeServices';
 import { generateSampleDiary, ONE_YEAR_DAYS } from '../dev/sampleDiary/generateSampleDiary';
 import { seedDiary } from '../dev/sampleDiary/seedDiary';
-import { launchChromium } from './preview/launchChromium';
-import { printReport } from './preview/printReport';
 
 /** Usage: `npx tsx scripts/printSampleReport.ts [--days 365] [--letter] [--empty]`. */
 async function printSampleReport(): Promise<void> {

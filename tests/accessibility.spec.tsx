@@ -1,9 +1,9 @@
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 
-import { createFakeClock } from '../dev/fakes/createFakeClock';
-import { generateSampleDiary } from '../dev/sampleDiary/generateSampleDiary';
 import { TEST_NOW } from './support/createTestDevice';
 import { openTab, pressControl, renderApp } from './support/renderApp';
+import { createFakeClock } from '../dev/fakes/createFakeClock';
+import { generateSampleDiary } from '../dev/sampleDiary/generateSampleDiary';
 
 const records = generateSampleDiary(120, createFakeClock(TEST_NOW, 'Europe/Berlin'));
 

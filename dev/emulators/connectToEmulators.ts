@@ -2,11 +2,10 @@ import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, inMemoryPersistence, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-
 import { createRecordId } from '~/state/createRecordId';
 
-import devConfig from '../../firebase.dev.json';
 import { EMULATOR_PROJECT_ID } from './emulatorProject';
+import devConfig from '../../firebase.dev.json';
 
 /** Returns the SDK instances of a new Firebase app that uses the emulators on `host`. */
 export function connectToEmulators(host: string) {

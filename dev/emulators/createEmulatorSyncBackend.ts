@@ -1,5 +1,4 @@
 import { once } from 'es-toolkit/function';
-
 import { createFirebaseSyncClient } from '~/services/sync/firebase/createFirebaseSyncClient';
 import type { SyncBackend } from '~/services/sync/SyncBackend';
 

@@ -1,5 +1,4 @@
 import { noop } from 'es-toolkit/function';
-
 import { MS_PER_DAY } from '~/domain/calendarDate';
 import { FREE_ENTITLEMENT, type Entitlement } from '~/domain/entitlement';
 import { createInstant } from '~/domain/instant';

@@ -1,5 +1,4 @@
 import { tzOffset } from '@date-fns/tz';
-
 import type { Instant } from '~/domain/instant';
 import type { Clock } from '~/services/clock/Clock';
 

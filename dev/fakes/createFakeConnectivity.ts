@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { Connectivity } from '~/services/connectivity/Connectivity';
 
 import type { FakeOptions } from './FakeOptions';

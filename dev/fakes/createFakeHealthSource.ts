@@ -1,5 +1,4 @@
 import { noop, once } from 'es-toolkit/function';
-
 import { getTrailingRange, isDateInRange, listDates } from '~/domain/calendarDate';
 import type { DailyValue } from '~/domain/periods';
 import { HEALTH_TYPES, type HealthType } from '~/domain/records/healthSample';
@@ -7,8 +6,8 @@ import { getCurrentDate } from '~/services/clock/Clock';
 import type { HealthSource } from '~/services/health/HealthSource';
 import type { PermissionState } from '~/services/PermissionState';
 
-import { generateHealthValues } from '../sampleDiary/generateHealthSamples';
 import type { FakeOptions } from './FakeOptions';
+import { generateHealthValues } from '../sampleDiary/generateHealthSamples';
 
 const GENERATED_DAYS = 365;
 

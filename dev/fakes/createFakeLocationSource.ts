@@ -1,8 +1,8 @@
 import type { LocationSource } from '~/services/location/LocationSource';
 import type { PermissionState } from '~/services/PermissionState';
 
-import { SAMPLE_LOCATION } from '../sampleDiary/computeSampleWeather';
 import type { FakeOptions } from './FakeOptions';
+import { SAMPLE_LOCATION } from '../sampleDiary/computeSampleWeather';
 
 export interface FakeLocationSource extends LocationSource {
   /** Simulates a change in the system settings. */

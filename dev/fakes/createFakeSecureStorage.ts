@@ -1,5 +1,4 @@
 import { randomInt } from 'es-toolkit/math';
-
 import type { SecureStorage } from '~/services/secureStorage/SecureStorage';
 
 import type { FakeOptions } from './FakeOptions';

@@ -1,5 +1,4 @@
 import { noop } from 'es-toolkit/function';
-
 import type { LocaleSettings } from '~/i18n/createFormatter';
 import type { Services } from '~/services/Services';
 

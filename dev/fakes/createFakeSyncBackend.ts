@@ -1,5 +1,4 @@
 import { sortBy } from 'es-toolkit/array';
-
 import type {
   DocumentPage,
   StoredSyncDocument,
@@ -9,9 +8,9 @@ import type {
 } from '~/services/sync/SyncBackend';
 import { SyncError } from '~/services/sync/SyncError';
 
-import { applySyncFaults } from '../scenarios/applySyncFaults';
 import { createFakeSyncServer, type FakeSyncUser } from './createFakeSyncServer';
 import type { FakeOptions } from './FakeOptions';
+import { applySyncFaults } from '../scenarios/applySyncFaults';
 
 const PAGE_SIZE = 400;
 

@@ -1,12 +1,11 @@
 import { noop } from 'es-toolkit/function';
-
 import { addCalendarDays, listDates } from '~/domain/calendarDate';
 import { resolveWallTime, toEpochMs } from '~/domain/instant';
 import { getCurrentDate } from '~/services/clock/Clock';
 import type { WeatherSource } from '~/services/weather/WeatherSource';
 
-import { computeSampleWeather } from '../sampleDiary/computeSampleWeather';
 import type { FakeOptions } from './FakeOptions';
+import { computeSampleWeather } from '../sampleDiary/computeSampleWeather';
 
 const FORECAST_TIMES = ['03:00', '09:00', '15:00', '21:00'];
 

@@ -1,5 +1,4 @@
 import { Dimensions } from 'react-native';
-
 import { TEXT_VARIANTS } from '~/theme/typography';
 
 /** Applies `fontScale` as a phone does. The browser has no system font scale. */

@@ -1,5 +1,4 @@
 import { round, sumBy } from 'es-toolkit/math';
-
 import { MS_PER_DAY } from '~/domain/calendarDate';
 import type { CoarseLocation } from '~/domain/records/weatherSample';
 import type { WeatherReading } from '~/services/weather/WeatherSource';

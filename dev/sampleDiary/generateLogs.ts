@@ -1,5 +1,4 @@
 import { round } from 'es-toolkit/math';
-
 import type { DailyLog } from '~/domain/records/dailyLog';
 import type { EarCheck } from '~/domain/records/earCheck';
 import { createDatedId } from '~/domain/records/recordTypes';

@@ -6,12 +6,12 @@ import type { DiaryRecords } from '~/domain/records/recordTypes';
 import { getCurrentInstant, type Clock } from '~/services/clock/Clock';
 import { createRecordId } from '~/state/createRecordId';
 
+import type { LaunchOptions } from './launchOptions';
 import {
   generateSampleDiary,
   ONE_YEAR_DAYS,
   TEN_YEARS_DAYS,
 } from '../sampleDiary/generateSampleDiary';
-import type { LaunchOptions } from './launchOptions';
 
 type SampleDiaryName = Exclude<LaunchOptions['diary'], 'stored'>;
 

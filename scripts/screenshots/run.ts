@@ -2,10 +2,6 @@ import { parseArgs } from 'node:util';
 
 import type { Browser, Page } from 'playwright-core';
 
-import buildPreview from '../preview/buildPreview';
-import { launchChromium } from '../preview/launchChromium';
-import { listClippedWords } from '../preview/listClippedWords';
-import { openPreview, PREVIEW_DEVICES, type PreviewDevice } from '../preview/openPreview';
 import { askScreenshots } from './askScreenshots';
 import { diaryScreenshots } from './diaryScreenshots';
 import { exportScreenshots } from './exportScreenshots';
@@ -14,6 +10,10 @@ import { insightsScreenshots } from './insightsScreenshots';
 import { medicationScreenshots } from './medicationScreenshots';
 import type { Screenshot } from './Screenshot';
 import { syncScreenshots } from './syncScreenshots';
+import buildPreview from '../preview/buildPreview';
+import { launchChromium } from '../preview/launchChromium';
+import { listClippedWords } from '../preview/listClippedWords';
+import { openPreview, PREVIEW_DEVICES, type PreviewDevice } from '../preview/openPreview';
 
 const SCREENSHOTS = [
   ...diaryScreenshots,

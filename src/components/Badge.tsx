@@ -4,9 +4,9 @@ import { usePalette } from '~/theme/appTheme';
 import { RADII, SPACING } from '~/theme/metrics';
 
 import { AppText } from './AppText';
+import { CONTAINER_TONES, type ContainerTone } from './containerTones';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
-import { CONTAINER_TONES, type ContainerTone } from './containerTones';
 
 interface Props {
   label: string;

@@ -1,10 +1,11 @@
 import { useStore } from 'zustand';
 
+import type { Formatter } from '~/i18n/createFormatter';
+import type { Runtime } from '~/state/runtime';
+
 import { useCurrentDate, useCurrentMinuteMs } from './useClockValue';
 import { useFormatter } from './useFormatter';
 import { useRuntime } from './useRuntime';
-import type { Formatter } from '~/i18n/createFormatter';
-import type { Runtime } from '~/state/runtime';
 
 /** Calls `load` again after each change to the diary and each minute, so it must be cheap. */
 export function useViewModel<T>(load: (runtime: Runtime, formatter: Formatter) => T): T {

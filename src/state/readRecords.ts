@@ -2,9 +2,9 @@ import { sumBy } from 'es-toolkit/math';
 
 import type { DateRange } from '~/domain/calendarDate';
 import type { DatedRecordType, DiaryRecord, RecordType } from '~/domain/records/recordTypes';
-import type { DiaryStore } from './diaryStore';
 
 import { createBatchRunner, type TaskOptions } from './batchRunner';
+import type { DiaryStore } from './diaryStore';
 
 /** Returns the records with `ids`, without tombstones and invalid records. */
 export function readRecords<T extends RecordType>(

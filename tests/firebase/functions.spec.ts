@@ -1,7 +1,6 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import type { CallableRequest } from 'firebase-functions/https';
 
-import * as productionFunctions from '../../functions/src';
 import {
   adminFirestore,
   hasAuthUser,
@@ -15,6 +14,7 @@ import {
   createSignedInClient,
   createSignedOutClient,
 } from './support/emulatorClients';
+import * as productionFunctions from '../../functions/src';
 
 const expectRefusal = (call, code) =>
   expect(call).rejects.toHaveProperty('code', `functions/${code}`);

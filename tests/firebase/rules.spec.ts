@@ -1,4 +1,3 @@
-import { Timestamp as AdminTimestamp } from 'firebase-admin/firestore';
 import {
   Bytes,
   collection,
@@ -12,6 +11,7 @@ import {
   Timestamp,
   updateDoc,
 } from 'firebase/firestore/lite';
+import { Timestamp as AdminTimestamp } from 'firebase-admin/firestore';
 
 import { RECORD_TYPES } from '~/domain/records/recordTypes';
 

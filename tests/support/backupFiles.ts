@@ -1,8 +1,8 @@
 import { RECORD_TYPES } from '~/domain/records/recordTypes';
 import { readBackup } from '~/features/backup/readBackup';
 import { restoreBackup } from '~/features/backup/restoreBackup';
-import type { TaskOptions } from '~/state/batchRunner';
 import type { PickedFile } from '~/services/files/FileService';
+import type { TaskOptions } from '~/state/batchRunner';
 import { createRuntime, type Runtime } from '~/state/runtime';
 
 export function createPickedFile(text: string): PickedFile {

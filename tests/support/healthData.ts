@@ -3,8 +3,8 @@ import type { HealthSample } from '~/domain/records/healthSample';
 import { isHealthEnabledValue } from '~/features/health/healthState';
 import { createRuntime } from '~/state/runtime';
 
-import type { TypedDailyValue } from '../../dev/fakes/createFakeHealthSource';
 import { createTestDevice, type TestDeviceOptions } from './createTestDevice';
+import type { TypedDailyValue } from '../../dev/fakes/createFakeHealthSource';
 
 export function buildHealthSample({
   date = '2027-03-10',

@@ -5,10 +5,10 @@ import { joinSync, turnOnSync } from '~/features/sync/syncSetup';
 import type { SyncBackend } from '~/services/sync/SyncBackend';
 import { createRuntime, type Runtime } from '~/state/runtime';
 
+import { createTestDevice, TEST_NOW, type TestDeviceOptions } from './createTestDevice';
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
 import { createFakeSyncBackend } from '../../dev/fakes/createFakeSyncBackend';
 import { createFakeSyncServer, type FakeSyncServer } from '../../dev/fakes/createFakeSyncServer';
-import { createTestDevice, TEST_NOW, type TestDeviceOptions } from './createTestDevice';
 
 export type SyncDevice = ReturnType<typeof createDeviceOnBackend>;
 

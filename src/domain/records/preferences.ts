@@ -16,8 +16,6 @@ export const emergencyContactSchema = z.object({
   phoneNumber: z.string().regex(/^(?=(\D*\d){3})\+?[\d\s()./\u2010-\u2015-]{3,30}$/),
 });
 
-export type EmergencyContact = z.infer<typeof emergencyContactSchema>;
-
 /** The settings that belong to the diary, not to one device. There is one such record. */
 export const preferencesSchema = z.object({
   ...recordFields,

@@ -2,11 +2,11 @@ import { sumBy } from 'es-toolkit/math';
 
 import { getInstantDate } from '~/domain/instant';
 import { RECORD_TYPES, SCHEMA_VERSION } from '~/domain/records/recordTypes';
-import { readRecords } from '~/state/readRecords';
 import type { ExportDocument } from '~/features/export/shareDocument';
-import { createBatchRunner, type TaskOptions } from '~/state/batchRunner';
 import { getText } from '~/i18n/getText';
 import { getCurrentInstant } from '~/services/clock/Clock';
+import { createBatchRunner, type TaskOptions } from '~/state/batchRunner';
+import { readRecords } from '~/state/readRecords';
 import type { Runtime } from '~/state/runtime';
 
 import { BACKUP_FORMAT } from './backupFormat';

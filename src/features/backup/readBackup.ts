@@ -10,10 +10,10 @@ import {
   type DiaryRecords,
   type RecordType,
 } from '~/domain/records/recordTypes';
-import { createBatchRunner, type TaskOptions } from '~/state/batchRunner';
 import { explainFailure, TaskError } from '~/features/export/tasks/TaskError';
 import { getText } from '~/i18n/getText';
 import type { PickedFile } from '~/services/files/FileService';
+import { createBatchRunner, type TaskOptions } from '~/state/batchRunner';
 
 import { BACKUP_FORMAT, type Backup } from './backupFormat';
 

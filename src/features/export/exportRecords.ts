@@ -6,10 +6,9 @@ import { listEpisodesInRange } from '~/domain/episodes';
 import { toEpochMs } from '~/domain/instant';
 import type { DiaryRecords } from '~/domain/records/recordTypes';
 import { getCurrentDate } from '~/services/clock/Clock';
-import type { Runtime } from '~/state/runtime';
-
-import { preloadRecords } from '~/state/readRecords';
 import type { TaskOptions } from '~/state/batchRunner';
+import { preloadRecords } from '~/state/readRecords';
+import type { Runtime } from '~/state/runtime';
 
 export const EXPORTED_TYPES = [
   'episodes',

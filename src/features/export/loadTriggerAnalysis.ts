@@ -5,10 +5,9 @@ import {
   type TriggerAnalysis,
 } from '~/features/triggers/analyzeTriggers';
 import { getCurrentDate } from '~/services/clock/Clock';
-import type { Runtime } from '~/state/runtime';
-
-import { preloadRecords } from '~/state/readRecords';
 import type { TaskOptions } from '~/state/batchRunner';
+import { preloadRecords } from '~/state/readRecords';
+import type { Runtime } from '~/state/runtime';
 
 /** Analyzes the diary from its start through `lastDate`, loading it without blocking the UI. */
 export async function loadTriggerAnalysis(

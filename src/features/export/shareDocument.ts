@@ -1,6 +1,6 @@
 import type { FileService, PageLayout } from '~/services/files/FileService';
-
 import { yieldToEventLoop, type TaskOptions } from '~/state/batchRunner';
+
 import { explainFailure } from './tasks/TaskError';
 
 export type ExportDocument =

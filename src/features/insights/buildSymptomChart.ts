@@ -3,8 +3,8 @@ import { countSymptoms } from '~/domain/episodeStatistics';
 import type { Episode } from '~/domain/records/episode';
 import { getText, joinParts } from '~/i18n/getText';
 
-import { getSymptomLabel } from '../episodes/getSymptomLabel';
 import { formatPeriod, type ChartContext } from './ChartContext';
+import { getSymptomLabel } from '../episodes/getSymptomLabel';
 
 export type SymptomChart = NonNullable<ReturnType<typeof buildSymptomChart>>;
 

@@ -10,7 +10,7 @@ const STATE_ICONS: Record<DoseState, { name: IconName; color: ColorRole }> = {
   overdue: { name: 'alert-circle', color: 'warning' },
 };
 
-export const DOSE_ICON_SIZE = 28;
+const DOSE_ICON_SIZE = 28;
 
 export function DoseStateIcon({
   state,

@@ -7,15 +7,15 @@ import {
 } from '~/features/export/exportRecords';
 import { loadTriggerAnalysis } from '~/features/export/loadTriggerAnalysis';
 import type { ExportDocument } from '~/features/export/shareDocument';
+import type { Formatter } from '~/i18n/createFormatter';
+import { getText } from '~/i18n/getText';
+import { getCurrentDate } from '~/services/clock/Clock';
 import {
   createBatchRunner,
   scaleProgress,
   yieldToEventLoop,
   type TaskOptions,
 } from '~/state/batchRunner';
-import type { Formatter } from '~/i18n/createFormatter';
-import { getText } from '~/i18n/getText';
-import { getCurrentDate } from '~/services/clock/Clock';
 import type { Runtime } from '~/state/runtime';
 
 import { formatPeriod } from './layout';

@@ -6,7 +6,7 @@ import { isEntryQueued, type RecordEntry } from '~/state/recordRepository';
 import type { RecordVersion } from './documentCipher';
 
 /** Grams and level are two forms of one answer, so they come from the same log. */
-export function fillBlankFields(newer: DailyLog, older: DailyLog): DailyLog {
+function fillBlankFields(newer: DailyLog, older: DailyLog): DailyLog {
   const hasSodium = newer.sodiumGrams !== null || newer.sodiumLevel !== null;
   const { sodiumGrams, sodiumLevel } = hasSodium ? newer : older;
   return {

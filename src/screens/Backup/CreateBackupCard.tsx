@@ -15,8 +15,8 @@ import { useSaveAction } from '~/hooks/useSaveAction';
 import { getText } from '~/i18n/getText';
 import { getCurrentDate } from '~/services/clock/Clock';
 
-import { TaskStatus } from '../Export/TaskStatus';
 import type { BackupTask } from './BackupTask';
+import { TaskStatus } from '../Export/TaskStatus';
 
 export function CreateBackupCard({ task: { state, runTask, resetTask } }: { task: BackupTask }) {
   const runtime = useRuntime();

@@ -13,9 +13,9 @@ import { useFormatter } from '~/hooks/useFormatter';
 import { useRuntime } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
 
-import { TaskStatus } from '../Export/TaskStatus';
 import type { BackupTask } from './BackupTask';
 import { RestoreDialog } from './RestoreDialog';
+import { TaskStatus } from '../Export/TaskStatus';
 
 export function RestoreCard({ task: { state, runTask, resetTask } }: { task: BackupTask }) {
   const runtime = useRuntime();

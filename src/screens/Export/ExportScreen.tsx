@@ -14,7 +14,6 @@ import { exportCsv } from '~/features/export/csv/exportCsv';
 import { getPresetRange, type ExportPreset } from '~/features/export/exportPresets';
 import { countExportRecords, EXPORTED_TYPES } from '~/features/export/exportRecords';
 import { shareDocument } from '~/features/export/shareDocument';
-import { scaleProgress } from '~/state/batchRunner';
 import { useTask } from '~/features/export/tasks/useTask';
 import { useExportRecords } from '~/features/export/useExportRecords';
 import { buildReport } from '~/features/report/buildReport';
@@ -22,6 +21,7 @@ import { useCurrentDate } from '~/hooks/useClockValue';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useRuntime } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
+import { scaleProgress } from '~/state/batchRunner';
 
 import { FormatCard, type ExportFormat } from './FormatCard';
 import { PeriodCard } from './PeriodCard';

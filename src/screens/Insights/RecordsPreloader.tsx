@@ -4,10 +4,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { Banner } from '~/components/Banner';
 import type { DatedRecordType } from '~/domain/records/recordTypes';
-import { preloadRecords } from '~/state/readRecords';
 import { useRuntime } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
 import type { DiaryStore } from '~/state/diaryStore';
+import { preloadRecords } from '~/state/readRecords';
 
 const getPreloadedTypes = memoize((_diary: DiaryStore) => new Set<DatedRecordType>());
 

@@ -6,8 +6,8 @@ import { SectionHeader } from '~/components/SectionHeader';
 import { describeSubscription } from '~/features/entitlement/describeSubscription';
 import { restorePurchases } from '~/features/entitlement/purchases';
 import { useBillingAction } from '~/features/entitlement/useBillingAction';
-import { useViewModel } from '~/hooks/useViewModel';
 import { useRuntime } from '~/hooks/useRuntime';
+import { useViewModel } from '~/hooks/useViewModel';
 import { getText } from '~/i18n/getText';
 import { showNotice } from '~/state/runtime';
 

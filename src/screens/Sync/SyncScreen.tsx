@@ -7,13 +7,13 @@ import { TwoColumns } from '~/components/TwoColumns';
 import { useSyncState } from '~/features/sync/useSyncState';
 import { getText } from '~/i18n/getText';
 
-import { DeleteAllButton } from '../Settings/DeleteAllButton';
 import { AccountActions } from './AccountActions';
 import { IntroCard } from './IntroCard';
 import { PrivacySummary } from './PrivacySummary';
 import { StatusCard } from './StatusCard';
 import { SyncNotes } from './SyncNotes';
 import { UnavailableRow } from './UnavailableRow';
+import { DeleteAllButton } from '../Settings/DeleteAllButton';
 
 export function SyncScreen() {
   const { navigate } = useNavigation();

@@ -10,8 +10,8 @@ import { EmptyRow } from '~/components/EmptyRow';
 import { Row } from '~/components/Row';
 import { loadTodayDoses } from '~/features/medications/todayDoses';
 import { useAddMedication } from '~/features/medications/useAddMedication';
-import { useViewModel } from '~/hooks/useViewModel';
 import { PausedRemindersBanner } from '~/features/reminders/PausedRemindersBanner';
+import { useViewModel } from '~/hooks/useViewModel';
 import { getText } from '~/i18n/getText';
 
 import { DueDoseRow } from './DueDoseRow';

@@ -9,8 +9,8 @@ import notifee, {
 
 import { getText } from '~/i18n/getText';
 
-import type { LinkFeed } from '../links/LinkFeed';
 import type { LockScreenTimer } from './LockScreenTimer';
+import type { LinkFeed } from '../links/LinkFeed';
 
 const NOTIFICATION_ID = 'timer';
 const CHANNEL_ID = 'timer';

@@ -3,9 +3,9 @@ import { createLiveActivity, type LiveActivity } from 'expo-widgets';
 import { MS_PER_DAY } from '~/domain/calendarDate';
 import { PALETTES } from '~/theme/palettes';
 
-import type { LinkFeed } from '../links/LinkFeed';
 import type { LockScreenTimer } from './LockScreenTimer';
 import { TimerActivity, type TimerActivityProps } from './TimerActivity';
+import type { LinkFeed } from '../links/LinkFeed';
 
 /** SwiftUI's counting text needs a closed interval. */
 const MAX_DURATION_MS = 365 * MS_PER_DAY;

@@ -1,7 +1,7 @@
 import { addListener, initial, setItems, type Action } from 'expo-quick-actions';
 
-import type { LinkFeed } from '../links/LinkFeed';
 import type { StartShortcut } from './StartShortcut';
+import type { LinkFeed } from '../links/LinkFeed';
 
 /** Sets the action in the app icon's long-press menu. Its id is its link. */
 export function publishQuickAction({ title, url }: StartShortcut, icon: Action['icon']) {

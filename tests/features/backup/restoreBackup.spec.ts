@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { createBackup } from '~/features/backup/createBackup';
 import { lastBackupDateValue } from '~/features/backup/backupReminder';
+import { createBackup } from '~/features/backup/createBackup';
 import { getTier } from '~/features/entitlement/tier';
 
 import { generateSampleDiary } from '../../../dev/sampleDiary/generateSampleDiary';

@@ -5,12 +5,12 @@ import { getTierLimits } from '~/features/entitlement/tier';
 import type { Formatter } from '~/i18n/createFormatter';
 import { getText } from '~/i18n/getText';
 import { getCurrentDate } from '~/services/clock/Clock';
+import { createBatchRunner, scaleProgress, type TaskOptions } from '~/state/batchRunner';
 import type { Runtime } from '~/state/runtime';
 
 import { loadExportRecords, type ExportRequest } from '../exportRecords';
 import { loadTriggerAnalysis } from '../loadTriggerAnalysis';
 import type { ExportDocument } from '../shareDocument';
-import { createBatchRunner, scaleProgress, type TaskOptions } from '~/state/batchRunner';
 import type { CsvRow, CsvSection } from './csvSection';
 import {
   buildDailyLogSection,

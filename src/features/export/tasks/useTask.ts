@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { getText } from '~/i18n/getText';
-
 import type { TaskOptions } from '~/state/batchRunner';
+
 import { TaskError } from './TaskError';
 
 export type TaskState<Name> =

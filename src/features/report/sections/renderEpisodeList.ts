@@ -6,10 +6,10 @@ import { getStartDate } from '~/domain/episodeStatistics';
 import { getInstantTime } from '~/domain/instant';
 import type { Episode } from '~/domain/records/episode';
 import { getSymptomLabel } from '~/features/episodes/getSymptomLabel';
-import type { BatchRunner } from '~/state/batchRunner';
 import type { Formatter } from '~/i18n/createFormatter';
 import { formatDuration } from '~/i18n/formatDuration';
 import { getText } from '~/i18n/getText';
+import type { BatchRunner } from '~/state/batchRunner';
 
 import { renderRow, renderSection, renderTable } from '../layout';
 import { html, type Markup } from '../markup';

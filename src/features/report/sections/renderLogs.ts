@@ -6,9 +6,9 @@ import type { CalendarDate } from '~/domain/calendarDate';
 import { getWallTime } from '~/domain/instant';
 import type { Ear } from '~/domain/records/commonFields';
 import type { SodiumLevel } from '~/domain/records/dailyLog';
-import type { BatchRunner } from '~/state/batchRunner';
 import type { Formatter } from '~/i18n/createFormatter';
 import { getText } from '~/i18n/getText';
+import type { BatchRunner } from '~/state/batchRunner';
 
 import {
   arrangeInColumns,

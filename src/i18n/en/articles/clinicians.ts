@@ -1,5 +1,5 @@
-import type { ArticleContent } from '../../ArticleContent';
 import { CITATIONS } from './citations';
+import type { ArticleContent } from '../../ArticleContent';
 
 export const clinicians: ArticleContent = {
   title: 'Working with clinicians',

@@ -1,5 +1,5 @@
-import type { ArticleContent } from '../../ArticleContent';
 import { CITATIONS } from './citations';
+import type { ArticleContent } from '../../ArticleContent';
 
 export const salt: ArticleContent = {
   title: 'Salt and sodium',

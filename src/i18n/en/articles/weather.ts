@@ -1,5 +1,5 @@
-import type { ArticleContent } from '../../ArticleContent';
 import { CITATIONS } from './citations';
+import type { ArticleContent } from '../../ArticleContent';
 
 export const weather: ArticleContent = {
   title: 'Weather and the ears',
