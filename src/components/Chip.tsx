@@ -2,7 +2,7 @@ import { useServices } from '~/hooks/useRuntime';
 import { createThemedStyles } from '~/theme/appTheme';
 import { RADII, SPACING } from '~/theme/metrics';
 
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -32,14 +32,14 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox' }: Props) {
       style={[styles.chip, isSelected && styles.selected]}
     >
       {isSelected && <Icon name="checkmark-sharp" color="onPrimaryFill" size={TICK_SIZE} />}
-      <AppText
+      <FittedText
         variant="subhead"
         weight="medium"
         color={isSelected ? 'onPrimaryFill' : 'onSurface'}
         style={styles.label}
       >
         {label}
-      </AppText>
+      </FittedText>
     </Touchable>
   );
 }

@@ -8,8 +8,8 @@ import { useRuntime } from '~/hooks/useRuntime';
 import { createThemedStyles } from '~/theme/appTheme';
 import { RADII, SIZES, SPACING } from '~/theme/metrics';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { FittedText } from './FittedText';
 import { Row } from './Row';
 
 const VISIBLE_MS = 8000;
@@ -42,10 +42,10 @@ export function NoticeSnackbar() {
       wrapperStyle={[styles.wrapper, { paddingBottom: bottom + BOTTOM_OFFSET }]}
       style={styles.snackbar}
     >
-      <Row>
-        <AppText variant="subhead" weight="medium" color="onPrimaryFill" style={styles.message}>
+      <Row canStack gap="sm">
+        <FittedText variant="subhead" weight="medium" color="onPrimaryFill" style={styles.message}>
           {message}
-        </AppText>
+        </FittedText>
         {action && (
           <Button
             tone="inverse"
@@ -70,6 +70,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: RADII.button,
     backgroundColor: palette.primaryFillVariant,
   },
-  message: { flex: 1, minWidth: 0 },
+  message: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -SPACING.xs + 2, marginRight: -SPACING.xs },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useScreenLayout } from '~/hooks/useScreenLayout';
 import { SIZES, SPACING } from '~/theme/metrics';
 
 import { AppText } from './AppText';
@@ -17,11 +18,15 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, overline, subtitle, headerAccessory }: ScreenHeaderProps) {
+  // Beside the accessory, a narrow screen has no room for the overline.
+  const { isNarrow } = useScreenLayout();
+  const overlineText = !!overline && <Caption weight="medium">{overline}</Caption>;
   return (
     <Column gap="xxs">
+      {isNarrow && overlineText && <Column style={styles.text}>{overlineText}</Column>}
       <Row isSpread style={styles.titleRow}>
         <Column style={styles.text}>
-          {!!overline && <Caption weight="medium">{overline}</Caption>}
+          {!isNarrow && overlineText}
           <AppText role="heading" variant="largeTitle">
             {title}
           </AppText>

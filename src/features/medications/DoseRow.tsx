@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Caption } from '~/components/Caption';
 import { Column } from '~/components/Column';
+import { FittedText } from '~/components/FittedText';
 import { Touchable } from '~/components/Touchable';
 import { useScreenLayout } from '~/hooks/useScreenLayout';
 import { getText, joinParts } from '~/i18n/getText';
@@ -9,7 +10,6 @@ import { SIZES, SPACING } from '~/theme/metrics';
 
 import type { DoseRowModel } from './describeDose';
 import { DoseStateIcon } from './DoseStateIcon';
-import { MedicationName } from './MedicationName';
 
 interface Props {
   row: DoseRowModel;
@@ -33,7 +33,7 @@ export function DoseRow({ row, isExpanded, onPress }: Props) {
     >
       {!isStacked && <DoseStateIcon state={state} />}
       <Column style={styles.text}>
-        <MedicationName name={dose.name} />
+        <FittedText variant="headline">{dose.name}</FittedText>
         {(isNarrow || !!detail) && <Caption>{joinParts(isNarrow && timeText, detail)}</Caption>}
       </Column>
       {!isNarrow && (

@@ -45,6 +45,7 @@ export const backup = {
     empty: 'This backup has no entries.',
     confirm: 'Restore',
   },
+  newPhone: { title: 'New phone?', message: 'Bring your diary from a backup' },
   reminder: {
     title: 'Back up your diary',
     message: 'Entries from the last month or more exist only on this phone.',

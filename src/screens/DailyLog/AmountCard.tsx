@@ -58,7 +58,7 @@ export function AmountCard({ control, field, prefill }: Props) {
         detail={isBlank ? getText('dailyLog.notEntered') : undefined}
         accessory={prefill?.isPrefilled && <PrefillBadge />}
       />
-      <Row isSpread>
+      <Row isSpread gap="xxs">
         <AmountInput
           accessibilityLabel={getText('dailyLog.amountLabel', {
             factor: label,
@@ -70,7 +70,7 @@ export function AmountCard({ control, field, prefill }: Props) {
           onChange={changeText}
           onBlur={textField.onBlur}
         />
-        <Row>
+        <Row gap="xxs">
           <IconButton
             icon="remove"
             accessibilityLabel={getText('common.decrease', { label })}

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { Caption } from '~/components/Caption';
 import { Card } from '~/components/Card';
 import { Column } from '~/components/Column';
+import { FittedText } from '~/components/FittedText';
 import { InstantField } from '~/components/forms/InstantField';
 import { TextField } from '~/components/forms/TextField';
 import { SegmentedControl } from '~/components/SegmentedControl';
@@ -11,7 +12,6 @@ import { DOSE_STATUSES } from '~/domain/records/doseEvent';
 import { getIdDate } from '~/domain/records/recordTypes';
 import { formatInstantTime } from '~/features/medications/describeDose';
 import type { DoseFormValues } from '~/features/medications/doseForm';
-import { MedicationName } from '~/features/medications/MedicationName';
 import { useCurrentDate } from '~/hooks/useClockValue';
 import { useFormatter } from '~/hooks/useFormatter';
 import { getText } from '~/i18n/getText';
@@ -31,7 +31,9 @@ export function DoseDetailsCard({ control, dose }: Props) {
   return (
     <Card>
       <Column gap="xxs">
-        <MedicationName role="heading" name={dose.name} />
+        <FittedText role="heading" variant="headline">
+          {dose.name}
+        </FittedText>
         <Caption>
           {isScheduled
             ? getText('medications.doseForm.scheduledFor', {

@@ -50,11 +50,11 @@ export function HeatmapCard({ selectedDate, lastDate, onSelectDate }: Props) {
 
   return (
     <Card style={styles.card}>
-      <Row isSpread style={styles.header}>
+      <Row canStack style={styles.header}>
         <Touchable
           accessibilityHint={getText('history.goToDate')}
           onPress={() => setIsPickerOpen(true)}
-          style={styles.title}
+          style={styles.titleButton}
         >
           <Row gap="xxs">
             <AppText variant="title3" weight="bold" style={styles.title}>
@@ -122,6 +122,7 @@ export function HeatmapCard({ selectedDate, lastDate, onSelectDate }: Props) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.xs },
   header: { paddingLeft: SPACING.sm, paddingRight: SPACING.xxs },
+  titleButton: { flexGrow: 1, flexShrink: 1 },
   title: { flexShrink: 1 },
   week: { flexDirection: 'row' },
   weekdays: { marginBottom: SPACING.xs },

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '~/components/Button';
 import { Caption } from '~/components/Caption';
 import { Column } from '~/components/Column';
+import { FittedText } from '~/components/FittedText';
 import { Icon } from '~/components/Icon';
 import { IconTile } from '~/components/IconTile';
 import { Touchable } from '~/components/Touchable';
 import type { MedicationRowModel } from '~/features/medications/medicationList';
-import { MedicationName } from '~/features/medications/MedicationName';
 import { logAsNeededDose } from '~/features/medications/unscheduledDoses';
 import { useFormatter } from '~/hooks/useFormatter';
 import { useSaveAction } from '~/hooks/useSaveAction';
@@ -39,7 +39,7 @@ export function MedicationRow({ row }: { row: MedicationRowModel }) {
       >
         {!isStacked && <IconTile {...getTileProps(row)} />}
         <Column style={styles.text}>
-          <MedicationName name={medication.name} />
+          <FittedText variant="headline">{medication.name}</FittedText>
           {!!detail && <Caption>{detail}</Caption>}
         </Column>
         {(isNarrow || !canLogDose) && <Icon name="chevron-forward" size={18} />}

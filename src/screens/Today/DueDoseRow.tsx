@@ -1,10 +1,10 @@
 import { Button } from '~/components/Button';
 import { Caption } from '~/components/Caption';
 import { Column } from '~/components/Column';
+import { FittedText } from '~/components/FittedText';
 import { Row } from '~/components/Row';
 import type { DoseRowModel } from '~/features/medications/describeDose';
 import { logDose } from '~/features/medications/logDose';
-import { MedicationName } from '~/features/medications/MedicationName';
 import { useSaveAction } from '~/hooks/useSaveAction';
 import { getText, joinParts } from '~/i18n/getText';
 
@@ -13,7 +13,7 @@ export function DueDoseRow({ row: { dose, timeText } }: { row: DoseRowModel }) {
   return (
     <Row isWrapping canStack>
       <Column isFlexible>
-        <MedicationName name={dose.name} />
+        <FittedText variant="headline">{dose.name}</FittedText>
         <Caption>{joinParts(dose.dose, getText('medications.dueAt', { time: timeText }))}</Caption>
       </Column>
       <Button

@@ -13,6 +13,7 @@ import { BackupRow } from './BackupRow';
 import { DailyTasks } from './DailyTasks';
 import { DosesCard } from './DosesCard';
 import { EpisodePrompts } from './EpisodePrompts';
+import { RestoreRow } from './RestoreRow';
 import { RunningEpisodeCard } from './RunningEpisodeCard';
 import { StartEpisodeButton } from './StartEpisodeButton';
 import { StreakCard } from './StreakCard';
@@ -56,6 +57,7 @@ export function TodayScreen() {
             <WeatherCard />
             <DosesCard />
             <BackupRow />
+            {!today.hasEntries && <RestoreRow />}
           </>
         }
       />
