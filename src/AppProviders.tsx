@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useState, type ReactNode } from 'react';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 
 import { useCurrentTheme } from '~/features/settings/useCurrentTheme';
 import { useForegroundEffect } from '~/hooks/useForegroundEffect';
@@ -31,9 +31,12 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const theme = useCurrentTheme();
   return (
     <FormatterContext value={useCurrentFormatter()}>
-      <PaperProvider theme={theme}>
-        <StatusBar style={theme.dark ? 'light' : 'dark'} />
-        {children}
+      <PaperProvider>
+        {/* PaperProvider's own `theme` prop resets `animation.scale` to 1. */}
+        <ThemeProvider theme={theme}>
+          <StatusBar style={theme.dark ? 'light' : 'dark'} />
+          {children}
+        </ThemeProvider>
       </PaperProvider>
     </FormatterContext>
   );

@@ -1,9 +1,22 @@
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import type { Episode } from '~/domain/records/episode';
+
+import { buildEpisode } from './support/builders';
 import { TEST_NOW } from './support/createTestDevice';
+import { openSettings } from './support/diarySteps';
 import { openTab, pressControl, renderApp } from './support/renderApp';
 import { createFakeClock } from '../dev/fakes/createFakeClock';
 import { generateSampleDiary } from '../dev/sampleDiary/generateSampleDiary';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 const records = generateSampleDiary(120, createFakeClock(TEST_NOW, 'Europe/Berlin'));
 
@@ -34,7 +47,7 @@ const PATHS = [
   'More > Cloud sync',
   'More > Settings',
   'More > Settings > Emergency contact',
-  'More > Settings > Back',
+  'More > Settings > Back up or restore',
 ];
 
 async function openScreen(path: string) {
@@ -82,13 +95,25 @@ it('hides the screen behind a dialog from screen readers', async () => {
   expect(screen.queryByRole('button', { name: 'Previous month' })).toBeNull();
 });
 
-it.each([
-  ['without an episode', 'Today', 'default'],
-  ['during an episode', 'Today > Start episode', 'none'],
-])('sets the screen transition %s', async (_state, path, expectedAnimation) => {
-  await openScreen(path);
+describe('screen transitions', () => {
+  async function getSettingsAnimation(episodes: Episode[]) {
+    await renderApp({ records: { episodes } });
+    await openSettings();
+    const screens = screen.UNSAFE_root.findAll(({ type }) => String(type) === 'RNSScreen');
+    return screens.at(-1)?.props.stackAnimation;
+  }
 
-  const [homeScreen] = screen.UNSAFE_root.findAll(({ props }) => 'stackAnimation' in props);
+  it('animate by default', async () => {
+    expect(await getSettingsAnimation([])).toBe('default');
+  });
 
-  expect(homeScreen?.props.stackAnimation).toBe(expectedAnimation);
+  it('are off during an episode', async () => {
+    expect(await getSettingsAnimation([buildEpisode({ endAt: null })])).toBe('none');
+  });
+
+  it('are off when the system asks for reduced motion', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+
+    expect(await getSettingsAnimation([])).toBe('none');
+  });
 });

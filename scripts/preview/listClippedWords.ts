@@ -14,8 +14,8 @@ export function listClippedWords(page: Page): Promise<string[]> {
         const range = document.createRange();
         range.setStart(node, word.index);
         range.setEnd(node, wordPattern.lastIndex);
-        const [firstBox, ...otherBoxes] = Array.from(range.getClientRects());
-        if (otherBoxes.length > 0 || (firstBox && firstBox.right > maxRight)) {
+        const boxes = range.getClientRects();
+        if (boxes.length > 1 || (boxes[0]?.right ?? 0) > maxRight) {
           clippedWords.push(word[0]);
         }
       }
