@@ -5,7 +5,7 @@ import { useHealthCharts } from '~/features/health/useHealthCharts';
 import { useServices } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
 
-import { HealthChartCard } from './HealthChartCard';
+import { HealthSeriesCard } from './HealthSeriesCard';
 
 /** A chart for each type with values, and one row that names the types without. */
 export function HealthCharts({ dayCount }: { dayCount: number }) {
@@ -17,7 +17,7 @@ export function HealthCharts({ dayCount }: { dayCount: number }) {
   }
 
   const cards = seriesList.map((series) => (
-    <HealthChartCard key={series.type} series={series} {...chartProps} />
+    <HealthSeriesCard key={series.type} series={series} {...chartProps} />
   ));
   const splitIndex = Math.ceil(cards.length / 2);
   const missingLabels = listMissingTypes(seriesList, store).map((type) =>

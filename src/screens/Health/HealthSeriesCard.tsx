@@ -16,7 +16,7 @@ interface Props {
   episodeDates: readonly CalendarDate[];
 }
 
-export function HealthChartCard({ series, range, episodeDates }: Props) {
+export function HealthSeriesCard({ series, range, episodeDates }: Props) {
   const { formatInteger, formatNumber } = useFormatter();
   const { sodiumUnit } = usePreferences();
   const { icon, factor, fractionDigits, ...chartProps } = getHealthChartOptions(
