@@ -114,6 +114,8 @@ const config: ExpoConfig = {
     [
       'expo-widgets',
       {
+        bundleIdentifier: `${APP_IDENTIFIER}.widgets`,
+        groupIdentifier: `group.${APP_IDENTIFIER}`,
         widgets: [
           {
             name: START_WIDGET_NAME,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '~/hooks/useRuntime';
+import { dismissNotice } from '~/state/runtime';
 import { createThemedStyles } from '~/theme/appTheme';
 import { RADII, SIZES, SPACING } from '~/theme/metrics';
 
@@ -19,26 +20,25 @@ const BOTTOM_OFFSET = 76;
 
 export function NoticeSnackbar() {
   const styles = useStyles();
-  const { notices } = useRuntime();
-  const notice = useStore(notices, (state) => state.notice);
+  const runtime = useRuntime();
+  const notice = useStore(runtime.notices, (state) => state.notice);
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
     // Snackbar's own timeout would not restart when one notice replaces another.
-    const timeoutId = setTimeout(() => notices.setState({ notice: null }), VISIBLE_MS);
+    const timeoutId = setTimeout(() => dismissNotice(runtime), VISIBLE_MS);
     return () => clearTimeout(timeoutId);
-  }, [notice, notices]);
+  }, [notice, runtime]);
 
   if (!notice) return null;
   const { message, action } = notice;
-  const dismissNotice = () => notices.setState({ notice: null });
   return (
     <Snackbar
       visible
       duration={Infinity}
-      onDismiss={dismissNotice}
+      onDismiss={() => dismissNotice(runtime)}
       wrapperStyle={[styles.wrapper, { paddingBottom: bottom + BOTTOM_OFFSET }]}
       style={styles.snackbar}
     >
@@ -53,7 +53,7 @@ export function NoticeSnackbar() {
             label={action.label}
             style={styles.action}
             onPress={() => {
-              dismissNotice();
+              dismissNotice(runtime);
               action.onPress();
             }}
           />

@@ -27,6 +27,10 @@ export function createRuntime(services: Services): Runtime {
   };
 }
 
+export function dismissNotice({ notices }: Runtime): void {
+  notices.setState({ notice: null });
+}
+
 export function showNotice({ notices }: Runtime, notice: Notice): void {
   notices.setState({ notice });
 }

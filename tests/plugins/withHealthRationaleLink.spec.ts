@@ -1,19 +1,9 @@
 import withHealthRationaleLink from '../../plugins/withHealthRationaleLink';
+import { applyMainActivityMod, MAIN_ACTIVITY } from '../support/mainActivity';
 
-const MAIN_ACTIVITY = `class MainActivity : ReactActivity() {
-  override fun onCreate(savedInstanceState: Bundle?) {
-    super.onCreate(null)
-  }
-}
-`;
-
-async function applyPlugin(contents) {
+function applyPlugin(contents) {
   const config = withHealthRationaleLink({ name: 'App', slug: 'app' }, { url: 'app://privacy' });
-  const result = await config.mods.android.mainActivity({
-    modResults: { contents },
-    modRequest: {},
-  });
-  return result.modResults.contents;
+  return applyMainActivityMod(config, contents);
 }
 
 it('converts the launch intent before React Native reads it', async () => {

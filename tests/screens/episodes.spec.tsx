@@ -61,6 +61,15 @@ describe('starting', () => {
     expect(screen.getByText(/That wasn’t saved/)).toBeOnTheScreen();
   });
 
+  it('removes a notice that would cover End', async () => {
+    const device = await renderEpisodeForm();
+    await pressControl('Delete episode');
+
+    await runAndFlush(() => device.linkSource.receiveLink('stillpoint://episode/start'));
+
+    expect(screen.queryByText('Episode deleted')).toBeNull();
+  });
+
   it('starts from the launch link, even before onboarding', async () => {
     const device = createTestDevice({ isOnboarded: false });
     device.linkSource.receiveLink('stillpoint://episode/start');

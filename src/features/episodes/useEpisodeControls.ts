@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '~/hooks/useRuntime';
 import { useSaveAction } from '~/hooks/useSaveAction';
+import { dismissNotice } from '~/state/runtime';
 
 import { endEpisode, startEpisode } from './episodeActions';
 
@@ -16,6 +17,8 @@ export function useEpisodeControls() {
       startAndOpen() {
         runSave((runtime) => {
           const isEndRequested = startEpisode(runtime) === 'alreadyOpen';
+          // A notice would cover End.
+          dismissNotice(runtime);
           haptics.playSuccess();
           navigation.navigate('ActiveEpisode', { isEndRequested });
         });

@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '~/components/Button';
 import { deleteAllData } from '~/features/settings/deleteAllData';
 import { useRuntime } from '~/hooks/useRuntime';
 import { getText } from '~/i18n/getText';
-import { showNotice } from '~/state/runtime';
+import { dismissNotice, showNotice } from '~/state/runtime';
 
 /** Asks twice. The two dialogs order their buttons differently, so a double tap deletes nothing. */
 export function DeleteAllButton() {
@@ -22,7 +22,7 @@ export function DeleteAllButton() {
   function deleteEverything() {
     closeDialog();
     // A pending Undo would write its record back.
-    runtime.notices.setState({ notice: null });
+    dismissNotice(runtime);
     navigation.dispatch(StackActions.popToTop());
     deleteAllData(runtime).catch(() =>
       showNotice(runtime, { message: getText('settings.deleteAll.failed') }),
