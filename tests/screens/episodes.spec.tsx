@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MS_PER_HOUR, MS_PER_MINUTE } from '~/domain/calendarDate';
 
@@ -9,6 +9,7 @@ import {
   fillField,
   launchApp,
   pressControl,
+  pressTwice,
   relaunchApp,
   renderApp,
   runAndFlush,
@@ -20,14 +21,6 @@ const endedEpisode = buildEpisode({
   endAt: '2027-03-15T09:00:00+01:00',
 });
 const openEpisode = buildEpisode({ startAt: '2027-03-17T08:17:00+01:00', endAt: null });
-
-async function pressTwice(name: string) {
-  const button = screen.getByRole('button', { name });
-  await runAndFlush(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}
 
 async function renderEpisodeForm(episodes = [endedEpisode]) {
   const device = await renderApp({ records: { episodes } });
@@ -296,13 +289,4 @@ describe('the episode form', () => {
 
     expect(readStoredRecords(device, 'episodes')).toMatchObject([{ id: endedEpisode.id }]);
   });
-});
-
-it('makes one ear check from a double tap on Save', async () => {
-  const device = await renderApp();
-  await pressControl('Ear check');
-
-  await pressTwice('Save ear check');
-
-  expect(readStoredRecords(device, 'earChecks')).toHaveLength(1);
 });

@@ -9,6 +9,7 @@ import {
   fillField,
   pickDateOrTime,
   pressControl,
+  pressTwice,
   renderApp,
   setSlider,
 } from '../support/renderApp';
@@ -26,6 +27,15 @@ describe('the ear check', () => {
     expect(readStoredRecords(device, 'earChecks')).toMatchObject([
       { takenAt: TEST_NOW, ear: 'right', ringing: 6, fullness: 1, muffled: 0 },
     ]);
+  });
+
+  it('makes one ear check from a double tap on Save', async () => {
+    const device = await renderApp();
+    await pressControl('Ear check');
+
+    await pressTwice('Save ear check');
+
+    expect(readStoredRecords(device, 'earChecks')).toHaveLength(1);
   });
 
   it('shows the previous rating', async () => {

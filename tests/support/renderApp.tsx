@@ -76,6 +76,15 @@ export async function pressControl(name: string | RegExp, role: Role = 'button')
   await runAndFlush(() => fireEvent.press(control));
 }
 
+/** Presses a button twice before React renders, as a double tap can. */
+export async function pressTwice(name: string) {
+  const button = screen.getByRole('button', { name });
+  await runAndFlush(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function openTab(name: string) {
   const role = Platform.OS === 'ios' ? 'button' : 'tab';
   const tab = screen.getAllByRole(role, { name }).at(-1)!;
